@@ -1,0 +1,21 @@
+import { StatusBar, useColorScheme } from 'react-native';
+import { COLOR_SCHEMES } from '../theme/colorSchemes';
+import { createRequiredContext } from './createRequiredContext';
+
+const [PaletteContext, usePalette] =
+  createRequiredContext('AppearanceProvider');
+
+export { usePalette };
+
+/** Provides the palette for `appearance`: 'system', 'light' or 'dark'. */
+export function AppearanceProvider({ appearance, children }) {
+  const systemScheme = useColorScheme();
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const palette = scheme === 'dark' ? COLOR_SCHEMES.dark : COLOR_SCHEMES.light;
+  return (
+    <PaletteContext value={palette}>
+      <StatusBar barStyle={palette.isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </PaletteContext>
+  );
+}

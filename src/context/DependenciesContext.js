@@ -1,0 +1,9 @@
+import { createRequiredContext } from './createRequiredContext';
+
+/**
+ * The adapters that the entry point passes to `App`:
+ * `{ fileStore, solver, player, exporter, fileSource, haptics }`.
+ */
+export const [DependenciesContext, useDependencies] = createRequiredContext(
+  'DependenciesContext',
+);
