@@ -122,14 +122,18 @@ export function createProjectStore(
     notifyListeners();
   }
 
-  /** Removes every project and skipped file that it can. Resolves to the number that remain. */
+  /** Removes every project and skipped file that it can. Resolves to the number of failures. */
   async function deleteAllProjects() {
-    const results = await Promise.allSettled([
-      ...Array.from(projectsById.keys(), id => saveQueue.remove(id)),
-      ...skippedPaths.map(removeSkippedFile),
-    ]);
+    let failureCount = 0;
+    const countFailure = () => failureCount++;
+    for (const projectId of Array.from(projectsById.keys())) {
+      await saveQueue.remove(projectId).catch(countFailure);
+    }
+    for (const path of skippedPaths) {
+      await removeSkippedFile(path).catch(countFailure);
+    }
     notifyListeners();
-    return results.filter(result => result.status === 'rejected').length;
+    return failureCount;
   }
 
   return {
