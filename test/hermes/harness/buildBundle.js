@@ -1,6 +1,5 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const Metro = require('metro');
 
 const PROJECT_ROOT = path.resolve(__dirname, '../../..');
@@ -8,23 +7,13 @@ const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'artifacts/hermes');
 
 /** The app's Metro configuration, without the start-up code that needs a native host. */
 async function loadHeadlessConfig() {
-  return mergeConfig(
-    await Metro.loadConfig(
-      { cwd: PROJECT_ROOT },
-      getDefaultConfig(PROJECT_ROOT),
-    ),
-    {
-      reporter: { update() {} },
-      // The entry file is generated into artifacts/, so that directory must be visible.
-      resolver: {
-        blockList: getDefaultConfig(PROJECT_ROOT).resolver.blockList,
-      },
-      serializer: {
-        getModulesRunBeforeMainModule: () => [],
-        getPolyfills: () => [],
-      },
+  return Metro.mergeConfig(await Metro.loadConfig({ cwd: PROJECT_ROOT }), {
+    reporter: { update() {} },
+    serializer: {
+      getModulesRunBeforeMainModule: () => [],
+      getPolyfills: () => [],
     },
-  );
+  });
 }
 
 function formatRequire(modulePath) {
@@ -32,8 +21,7 @@ function formatRequire(modulePath) {
 }
 
 /**
- * Bundles a script that calls one export of a module, for Node and Hermes alike. It is compiled
- * as an Android release is, except that classes are lowered, which hermes-engine-cli needs.
+ * Bundles a script that calls one export of a module, as an Android release is bundled.
  * @param {string} modulePath Absolute path.
  * @param {string} exportName
  * @returns {Promise<string>} The path of the bundle.
@@ -55,7 +43,6 @@ async function buildBundle(modulePath, exportName) {
     platform: 'android',
     dev: false,
     minify: false,
-    unstable_transformProfile: 'default',
   });
   fs.writeFileSync(bundlePath, code);
   return bundlePath;
