@@ -1,5 +1,9 @@
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
+import {
+  decodeBase64Text,
+  encodeBase64Text,
+} from '../services/storage/base64Text';
 
 const TEMPORARY_SUFFIX = '.tmp';
 
@@ -11,12 +15,12 @@ function getParentDirectory(path) {
  * On iOS, `writeFile` is atomic and `moveFile` rejects an existing destination.
  * On Android, `writeFile` truncates first and `moveFile` is an atomic rename.
  */
-async function replaceFile(path, text) {
+async function replaceFile(path, base64) {
   if (Platform.OS === 'ios') {
-    await RNFS.writeFile(path, text, 'utf8');
+    await RNFS.writeFile(path, base64, 'base64');
     return;
   }
-  await RNFS.writeFile(path + TEMPORARY_SUFFIX, text, 'utf8');
+  await RNFS.writeFile(path + TEMPORARY_SUFFIX, base64, 'base64');
   await RNFS.moveFile(path + TEMPORARY_SUFFIX, path);
 }
 
@@ -42,7 +46,9 @@ export function createDeviceFileStore() {
   return {
     async read(path) {
       try {
-        return await RNFS.readFile(resolvePath(path), 'utf8');
+        return decodeBase64Text(
+          await RNFS.readFile(resolvePath(path), 'base64'),
+        );
       } catch (error) {
         if (error.code === 'ENOENT') {
           return null;
@@ -55,7 +61,7 @@ export function createDeviceFileStore() {
       await RNFS.mkdir(getParentDirectory(resolvePath(path)), {
         NSURLIsExcludedFromBackupKey: true,
       });
-      await replaceFile(resolvePath(path), text);
+      await replaceFile(resolvePath(path), encodeBase64Text(text));
     },
 
     async remove(path) {

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { MAX_PITCH, MAX_SLOT_COUNT, MIN_PITCH } from '../music/limits';
+import { MAX_SLOT_COUNT, isPitchInRange } from '../music/limits';
 import {
   MODE_SCHEMA,
   POSITION_SCHEMA,
@@ -17,7 +17,12 @@ import { countCharacters } from './title';
 const FORMAT_VERSION = 1;
 const OPTION_KEY_PATTERN = /^(\d\d|-)(,(\d\d|-))*$/;
 
-const PITCH_SCHEMA = v.nullable(createIntegerSchema(MIN_PITCH, MAX_PITCH));
+// One predicate instead of a pipeline, because it runs for every pitch of every project at launch.
+const PITCH_SCHEMA = v.custom(
+  pitch => pitch === null || (Number.isInteger(pitch) && isPitchInRange(pitch)),
+  'pitch is neither null nor a MIDI number within range.',
+);
+
 const DIAL_SCHEMA = createIntegerSchema(MIN_DIAL_VALUE, MAX_DIAL_VALUE);
 
 const TIMESTAMP_SCHEMA = v.pipe(

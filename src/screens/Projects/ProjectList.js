@@ -1,4 +1,3 @@
-import { useScrollToTop } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -41,7 +40,6 @@ export function ProjectList({ list, ...startHandlers }) {
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0 });
   }, [lastEditTimestamp]);
-  useScrollToTop(listRef);
 
   function handleQueryChange(text) {
     setSwipedId(null);
