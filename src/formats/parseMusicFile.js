@@ -1,3 +1,4 @@
+import { coerceTitle } from '../project/title';
 import { ImportError, assertFileSize } from './importError';
 import { extractMelody } from './parse/extractMelody';
 import { isMidi } from './parse/midi/readChunks';
@@ -78,7 +79,7 @@ function* buildParts(score) {
       (parts.length + 1) / pitchedParts.length,
     );
     parts.push({
-      name: name || `Part ${parts.length + 1}`,
+      name: name ? coerceTitle(name) : `Part ${parts.length + 1}`,
       noteCount: notes.length,
       isMonophonic,
       melody,

@@ -15,10 +15,19 @@ const SILENT_PICKER_CODES = [
 ];
 const FILE_URI_PATTERN = /^(file|content):/;
 
+/** Some Android apps send a URI that they have not percent-encoded. */
+function decodePath(path) {
+  try {
+    return decodeURIComponent(path);
+  } catch {
+    return path;
+  }
+}
+
 /** An Android content URI may end in a row id instead of a file name. */
 function getFileName(uri) {
   const [lastSegment] = uri.split(/[?#]/)[0].split('/').slice(-1);
-  const [name] = decodeURIComponent(lastSegment).split(/[/:]/).slice(-1);
+  const [name] = decodePath(lastSegment).split(/[/:]/).slice(-1);
   return name.includes('.') ? name : DEFAULT_FILE_NAME;
 }
 
@@ -38,7 +47,7 @@ export function createDeviceFileSource() {
   function createSourceFile({ uri, name, size }) {
     const isAppCopy = Platform.OS === 'ios';
     const path = isAppCopy
-      ? decodeURIComponent(uri.replace('file://', ''))
+      ? decodePath(uri.replace('file://', ''))
       : `${copyDirectory}/${++copyCount}`;
     let hasCopy = isAppCopy;
 

@@ -33,15 +33,17 @@ function comparePart(result, expectedPart) {
     .map(difference => `part ${result.chosenPart}: ${difference}`);
 }
 
-async function listDifferences(directory, expected) {
-  const bytes = new Uint8Array(readFileSync(join(directory, expected.file)));
+async function listDifferences(directory, entry) {
+  const bytes = new Uint8Array(readFileSync(join(directory, entry.file)));
   let musicFile;
   try {
     musicFile = await parseMusicFile(bytes);
   } catch (error) {
-    return expected.noNotes && error.code === 'noNotes' ? [] : [String(error)];
+    return entry.expected === 'noNotes' && error.code === 'noNotes'
+      ? []
+      : [String(error)];
   }
-  const expectedParts = expected.parts ?? [];
+  const expectedParts = entry.parts ?? [];
   if (musicFile.parts.length !== expectedParts.length) {
     return [
       `${musicFile.parts.length} parts, expected ${expectedParts.length}`,
@@ -49,7 +51,7 @@ async function listDifferences(directory, expected) {
   }
   return expectedParts.flatMap((expectedPart, chosenPart) =>
     comparePart(
-      buildImportResult(musicFile, { fileName: expected.file, chosenPart }),
+      buildImportResult(musicFile, { fileName: entry.file, chosenPart }),
       expectedPart,
     ),
   );
@@ -58,17 +60,17 @@ async function listDifferences(directory, expected) {
 /** Imports every file of `<directory>/import/` and compares it with `expected.json` there. */
 export async function checkCorpus(directory) {
   const importDirectory = join(directory, 'import');
-  const expectedFiles = JSON.parse(
+  const entries = JSON.parse(
     readFileSync(join(importDirectory, 'expected.json'), 'utf8'),
   );
   const failures = [];
-  for (const expected of expectedFiles) {
-    const differences = await listDifferences(importDirectory, expected);
+  for (const entry of entries) {
+    const differences = await listDifferences(importDirectory, entry);
     if (differences.length > 0) {
-      failures.push(`${expected.file}: ${differences.join('; ')}`);
+      failures.push(`${entry.file}: ${differences.join('; ')}`);
     }
   }
-  const totalCount = expectedFiles.length;
+  const totalCount = entries.length;
   return [
     {
       name: 'Imported files',

@@ -18,8 +18,19 @@ function describePart({ noteCount, isMonophonic }) {
   return formatCount(noteCount, 'note') + (isMonophonic ? '' : ', with chords');
 }
 
+/** Numbers the repeats of a name: "Piano", "Piano (2)". */
+function numberRepeatedNames(parts) {
+  const countsByName = new Map();
+  return parts.map(part => {
+    const count = (countsByName.get(part.name) ?? 0) + 1;
+    countsByName.set(part.name, count);
+    return count > 1 ? { ...part, name: `${part.name} (${count})` } : part;
+  });
+}
+
 /** Lists the parts of a file, and chooses one if there are several. */
-export function PartSelector({ parts, selectedIndex, onSelect }) {
+export function PartSelector({ parts: fileParts, selectedIndex, onSelect }) {
+  const parts = numberRepeatedNames(fileParts);
   const styles = useStyles(buildStyles);
   const [isExpanded, setIsExpanded] = useState(false);
   const hasChoice = parts.length > 1;

@@ -39,20 +39,27 @@ function isChord(first, second) {
   return spread <= MAX_CHORD_SPREAD && first.end - second.start >= spread;
 }
 
-/** The median interval and gate at the start of `line`. A tie counts as faster and more legato. */
+/**
+ * The median interval and gate at the start of `line`, where a tie counts as faster and more
+ * legato. `hasExactLengths` holds if most notes last a written value, as no player manages.
+ */
 function measureStyle(line) {
-  const nextNotes = line.slice(1, STYLE_SAMPLE_SIZE);
-  const intervals = nextNotes.map(
-    (next, index) => next.start - line[index].start,
+  const notes = line.slice(0, Math.min(line.length - 1, STYLE_SAMPLE_SIZE));
+  const intervals = notes.map(
+    (note, index) => line[index + 1].start - note.start,
   );
-  const gates = intervals.map((interval, index) =>
-    Math.min(1, getDuration(line[index]) / interval),
+  const gates = notes.map((note, index) =>
+    Math.min(1, getDuration(note) / intervals[index]),
   );
-  const medianIndex = Math.floor((nextNotes.length - 1) / 2);
-  return {
-    interval: intervals.sort((first, second) => first - second)[medianIndex],
-    gate: gates.sort((first, second) => second - first)[medianIndex],
-  };
+  const medianIndex = Math.floor((notes.length - 1) / 2);
+  const interval = intervals.sort((first, second) => first - second)[
+    medianIndex
+  ];
+  const gate = gates.sort((first, second) => second - first)[medianIndex];
+  const exactNotes = notes.filter(note => isOnGrid(getDuration(note) / gate));
+  const hasExactLengths =
+    gate >= MIN_FULL_GATE && exactNotes.length > notes.length / 2;
+  return { interval, gate, hasExactLengths };
 }
 
 function isOnGrid(beats) {
@@ -62,7 +69,7 @@ function isOnGrid(beats) {
   );
 }
 
-/** On the grid, a rest is a beat or more that outlasts its note, or an exact gap in a legato line. */
+/** On the grid, a rest is a beat or more that outlasts its note, or a gap of exact length. */
 function isSequencedRest(duration, interval, style) {
   if (!isOnGrid(interval)) {
     return false;
@@ -70,7 +77,7 @@ function isSequencedRest(duration, interval, style) {
   const isLongSilence =
     interval - duration >= Math.max(1, duration) - GRID_TOLERANCE;
   const isExactGap =
-    style.gate >= MIN_FULL_GATE &&
+    style.hasExactLengths &&
     duration / interval < MIN_FULL_GATE &&
     isOnGrid(duration / style.gate);
   return isLongSilence || isExactGap;
@@ -91,7 +98,8 @@ function createRestDetector(line) {
     if (!previous) {
       return next.start >= MIN_PLAYED_REST;
     }
-    if (previous.end >= next.start) {
+    // A note that has no note-off has no length either, and lasts until the next note.
+    if (previous.end >= next.start || previous.end === previous.start) {
       return false;
     }
     const duration = getDuration(previous);

@@ -70,13 +70,11 @@ function getSharedKeySignatures(header, tracks) {
 
 function listParts(track, sharedSignatures) {
   const { notesByChannel, keySignatures } = track;
-  const name = track.name || track.instrumentName;
   const channels = [...notesByChannel.keys()].sort(
     (first, second) => first - second,
   );
   return channels.map(channel => ({
-    name:
-      name && channels.length > 1 ? `${name}, channel ${channel + 1}` : name,
+    name: track.name || track.instrumentName,
     notes: notesByChannel.get(channel),
     keySignatures: keySignatures.length > 0 ? keySignatures : sharedSignatures,
     conversions: [],

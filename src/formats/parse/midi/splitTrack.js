@@ -1,4 +1,5 @@
 import { ImportError } from '../../importError';
+import { readSignature } from '../bytes';
 
 const BATCH_BYTE_COUNT = 8192;
 
@@ -75,6 +76,10 @@ export function* splitTrack(track) {
         runningStatus === null ? [] : buildStatusEvent(runningStatus),
       data: track.subarray(start, cursor.offset),
     };
+  }
+  // Some programs omit the end-of-track event, but an interrupted download leaves zeros there.
+  if (!cursor.hasEnded && readSignature(track.subarray(-4), 0) === '\0\0\0\0') {
+    throw new ImportError('truncated', 'The track ends in zero bytes.');
   }
 }
 

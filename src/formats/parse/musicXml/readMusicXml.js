@@ -14,6 +14,9 @@ import {
 
 const SPLIT_PROGRESS = 0.05;
 
+/** What notation programs write for a score that was never named. */
+const PLACEHOLDER_TITLES = ['', 'Title', 'Untitled score'];
+
 /**
  * Reads a partwise or timewise MusicXML document.
  * @returns {import('../task').Task<import('../score').Score>}
@@ -103,8 +106,13 @@ function readPartNames(scoreNodes) {
 }
 
 function readTitle(scoreNodes) {
-  return normalizeTitle(
-    getText(scoreNodes, 'movement-title') ||
-      getText(getChildren(scoreNodes, 'work'), 'work-title'),
+  const titles = [
+    getText(scoreNodes, 'movement-title'),
+    getText(getChildren(scoreNodes, 'work'), 'work-title'),
+  ];
+  return (
+    titles
+      .map(normalizeTitle)
+      .find(title => !PLACEHOLDER_TITLES.includes(title)) ?? ''
   );
 }
