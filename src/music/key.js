@@ -1,5 +1,5 @@
 import { getModulo } from './math';
-import { MODES } from './modes';
+import { MODES, MODE_IDS, TONICS } from './modes';
 import {
   SEMITONES_PER_OCTAVE,
   STEPS_PER_OCTAVE,
@@ -62,6 +62,11 @@ export function createKey({ tonic, mode }) {
   };
 }
 
+/** The 84 keys. */
+export const ALL_KEYS = MODE_IDS.flatMap(mode =>
+  TONICS.map(tonic => createKey({ tonic, mode })),
+);
+
 /** The note of the key's scale at `step`. */
 export function getScaleNote(key, step) {
   const alteration = key.alterations[getModulo(step, STEPS_PER_OCTAVE)];
@@ -90,9 +95,19 @@ export function isPitchInScale(key, pitch) {
   return getScaleNote(key, spellPitch(key, pitch).step).pitch === pitch;
 }
 
+/** Whether a MIDI number is the key's tonic, in any octave. */
+export function isFinalPitch(key, pitch) {
+  return pitch % SEMITONES_PER_OCTAVE === key.tonic;
+}
+
+/** The key's final in the octave from middle C upward. */
+export function getMiddleFinal(key) {
+  return spellPitch(key, MIDDLE_C + key.tonic);
+}
+
 /** "E♭". */
 export function formatTonicName(key) {
-  return formatPitchClassName(spellPitch(key, MIDDLE_C + key.tonic));
+  return formatPitchClassName(getMiddleFinal(key));
 }
 
 /** "D dorian", "C major". */

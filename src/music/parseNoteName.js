@@ -25,7 +25,7 @@ const NOTE_NAME_PATTERN = new RegExp(
  * @returns {import('./note').Note | null} `null` if `text` is not a note name.
  */
 export function parseNoteName(text) {
-  const match = NOTE_NAME_PATTERN.exec(text.toLowerCase());
+  const match = NOTE_NAME_PATTERN.exec(text.normalize('NFKC').toLowerCase());
   if (!match) {
     return null;
   }

@@ -1,0 +1,120 @@
+import { getCounterNote } from '../music/ficta';
+import { createKey, getScaleNote, spellPitch } from '../music/key';
+import { MAX_PITCH, isPitchInRange } from '../music/limits';
+import { createSlots, getPitches } from '../music/line';
+import { SEMITONES_PER_OCTAVE } from '../music/note';
+
+/**
+ * Everything that one slot holds. Edits work on columns, so that pins and practice notes move with
+ * their melody note and gain or lose their ficta as the cadence moves.
+ * @typedef {object} Column
+ * @property {number | null} pitch Melody pitch.
+ * @property {CounterEntry | null} pin
+ * @property {CounterEntry | null} practice
+ *
+ * @typedef {object} CounterEntry
+ * @property {number} step
+ * @property {number | null} alteration Semitones from the scale, or `null` to follow scale and ficta.
+ */
+
+/** @type {Column} */
+export const EMPTY_COLUMN = { pitch: null, pin: null, practice: null };
+
+/** The entry for a sounding counter `pitch` in slot `slotIndex`, or `null` for no pitch. */
+export function createCounterEntry(project, slotIndex, pitch) {
+  if (pitch === null) {
+    return null;
+  }
+  const key = createKey(project);
+  const { step } = spellPitch(key, pitch);
+  const isRegular = getCounterNote(project, slotIndex, step).pitch === pitch;
+  return {
+    step,
+    alteration: isRegular ? null : pitch - getScaleNote(key, step).pitch,
+  };
+}
+
+function foldIntoRange(pitch) {
+  if (isPitchInRange(pitch)) {
+    return pitch;
+  }
+  return foldIntoRange(
+    pitch + (pitch > MAX_PITCH ? -SEMITONES_PER_OCTAVE : SEMITONES_PER_OCTAVE),
+  );
+}
+
+function getEntryPitch(project, slotIndex, entry) {
+  if (entry === null || project.melody[slotIndex].pitch === null) {
+    return null;
+  }
+  const pitch =
+    entry.alteration === null
+      ? getCounterNote(project, slotIndex, entry.step).pitch
+      : getScaleNote(createKey(project), entry.step).pitch + entry.alteration;
+  return foldIntoRange(pitch);
+}
+
+/** @returns {Column[]} */
+export function readColumns(project) {
+  return project.melody.map(({ pitch }, index) => ({
+    pitch,
+    pin: createCounterEntry(
+      project,
+      index,
+      project.pinnedPitches?.[index] ?? null,
+    ),
+    practice: createCounterEntry(
+      project,
+      index,
+      project.practicePitches?.[index] ?? null,
+    ),
+  }));
+}
+
+/** A copy of `project` with the melody, pins and practice line of `columns`. An empty line is omitted. */
+export function writeColumns(project, columns) {
+  const nextProject = { ...project, melody: createSlots(getPitches(columns)) };
+
+  function buildLine(entryName) {
+    const line = columns.map((column, index) =>
+      getEntryPitch(nextProject, index, column[entryName]),
+    );
+    return line.some(pitch => pitch !== null) ? line : undefined;
+  }
+
+  return {
+    ...nextProject,
+    pinnedPitches: buildLine('pin'),
+    practicePitches: buildLine('practice'),
+  };
+}
+
+/**
+ * The columns for a retyped melody. Notes that match at the start and at the end keep their
+ * columns, so a note typed or deleted in the middle acts as an inserted or deleted column.
+ */
+export function alignColumns(columns, pitches) {
+  const sharedCount = Math.min(columns.length, pitches.length);
+  let prefixCount = 0;
+  while (
+    prefixCount < sharedCount &&
+    columns[prefixCount].pitch === pitches[prefixCount]
+  ) {
+    prefixCount++;
+  }
+  let suffixCount = 0;
+  while (
+    prefixCount + suffixCount < sharedCount &&
+    columns.at(-1 - suffixCount).pitch === pitches.at(-1 - suffixCount)
+  ) {
+    suffixCount++;
+  }
+  const headColumns = columns.slice(0, columns.length - suffixCount);
+  const head = pitches
+    .slice(0, pitches.length - suffixCount)
+    .map((pitch, index) => ({
+      ...(headColumns[index] ?? EMPTY_COLUMN),
+      pitch,
+    }));
+  return [...head, ...columns.slice(headColumns.length)];
+}
