@@ -83,7 +83,7 @@ module.exports = {
   rules: { 'react/react-in-jsx-scope': 'off' },
   overrides: [
     {
-      files: ['src/**', 'App.js', 'index.js'],
+      files: ['src/**', 'App.js', './index.js'],
       rules: {
         'no-restricted-globals': [
           'error',

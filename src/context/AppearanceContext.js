@@ -1,5 +1,6 @@
 import { StatusBar, useColorScheme } from 'react-native';
 import { COLOR_SCHEMES } from '../theme/colorSchemes';
+import { useSettings } from './SettingsContext';
 import { createRequiredContext } from './createRequiredContext';
 
 const [PaletteContext, usePalette] =
@@ -7,8 +8,9 @@ const [PaletteContext, usePalette] =
 
 export { usePalette };
 
-/** Provides the palette for `appearance`: 'system', 'light' or 'dark'. */
-export function AppearanceProvider({ appearance, children }) {
+/** Provides the palette for the appearance setting: 'system', 'light' or 'dark'. */
+export function AppearanceProvider({ children }) {
+  const { appearance } = useSettings().settings;
   const systemScheme = useColorScheme();
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const palette = scheme === 'dark' ? COLOR_SCHEMES.dark : COLOR_SCHEMES.light;

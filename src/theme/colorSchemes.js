@@ -16,6 +16,7 @@ const LIGHT_SCHEME = {
 
   text: '#0F172A',
   secondaryText: '#526178',
+  invisibleText: '#0F172A00',
   accent: '#1E88FF',
   accentText: '#0D62CA',
   filled: '#0F6CDD',
@@ -60,6 +61,7 @@ const DARK_SCHEME = {
 
   text: '#F8FAFC',
   secondaryText: '#9CABBF',
+  invisibleText: '#F8FAFC00',
   accent: '#00E592',
   accentText: '#00E592',
   filled: '#00E592',

@@ -1,0 +1,3 @@
+const baseConfig = require('./e2e/support/baseConfig');
+
+module.exports = { ...baseConfig, testDir: 'e2e', testMatch: '*.spec.js' };

@@ -1,0 +1,55 @@
+import { useMemo, useState } from 'react';
+import { useDependencies } from '../../../context/DependenciesContext';
+import { useAsyncQuery } from '../../../hooks/useAsyncQuery';
+import { spellLine } from '../../../music/ficta';
+import { getPitches } from '../../../music/line';
+import { findHint } from '../../../services/findHint';
+
+async function findCorrection(solver, project, pitches) {
+  const correction = await solver.correctLine(project, pitches);
+  return correction?.option
+    ? correction.changedSlotIndexes.map(index => ({
+        index,
+        pitch: correction.option.pitches[index],
+      }))
+    : [];
+}
+
+/** The requested hint or correction for the line identified by `lineKey`. */
+export function useAssistance({ editor, pitches, lineKey }) {
+  const { solver } = useDependencies();
+  const { project, dispatchEdit } = editor;
+  const { tonic, mode } = project;
+  const [request, setRequest] = useState(null);
+  if (request !== null && request.lineKey !== lineKey) {
+    setRequest(null);
+  }
+
+  const assistanceKey = request && JSON.stringify(request);
+  const query = useAsyncQuery(assistanceKey, signal =>
+    request.type === 'hint'
+      ? findHint(solver, project, pitches, {
+          slotIndex: request.slotIndex,
+          signal,
+        })
+      : findCorrection(solver, project, pitches),
+  );
+  const suggestions = useMemo(() => {
+    const slots = query.value ?? [];
+    return spellLine({ tonic, mode }, getPitches(slots)).map((note, index) => ({
+      slotIndex: slots[index].index,
+      note,
+    }));
+  }, [query.value, tonic, mode]);
+
+  return {
+    assistance: request && { type: request.type, query },
+    assistanceKey,
+    suggestions,
+    requestHint: slotIndex => setRequest({ type: 'hint', slotIndex, lineKey }),
+    requestCorrection: () => setRequest({ type: 'correction', lineKey }),
+    acceptCorrection: () =>
+      dispatchEdit({ type: 'setPracticeNotes', slots: query.value }),
+    dismissAssistance: () => setRequest(null),
+  };
+}
