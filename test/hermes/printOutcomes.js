@@ -1,11 +1,19 @@
 import * as counterpoint from './scenarios/counterpoint';
+import * as explain from './scenarios/explain';
 import * as formats from './scenarios/formats';
 import * as music from './scenarios/music';
 import * as notation from './scenarios/notation';
 import * as project from './scenarios/project';
 
 /** Each export of these modules is a scenario: a function whose result is JSON data. */
-const SCENARIOS_BY_AREA = { music, counterpoint, notation, project, formats };
+const SCENARIOS_BY_AREA = {
+  music,
+  counterpoint,
+  explain,
+  notation,
+  project,
+  formats,
+};
 
 async function getOutcome(scenario) {
   try {
