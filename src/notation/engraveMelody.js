@@ -1,6 +1,5 @@
 import { createKey } from '../music/key';
 import { getBalancedChunkSize, splitIntoChunks } from './chunks';
-import { getStepRange } from './clefs';
 import { engraveBars } from './engraveBars';
 import { engraveClefAndKey, getClefAndKeyWidth } from './signatures';
 import { STAFF_HEIGHT, positionStaff, roundToPixel } from './staffLines';
@@ -30,23 +29,22 @@ export function engraveMelody({ project, width, pixelRatio }) {
   const scale = pixelsPerSpace / pixelRatio;
 
   const barsLeft = getClefAndKeyWidth(key);
-  const barsWidth = width / scale - barsLeft;
+  const barsWidth = Math.floor(width * pixelRatio) / pixelsPerSpace - barsLeft;
   const barsPerSystem = getBalancedChunkSize(
     writtenStaff.bars.length,
     Math.max(Math.floor(barsWidth / MIN_COLUMN_WIDTH), 1),
   );
 
   return splitIntoChunks(writtenStaff.bars, barsPerSystem).map(bars => {
-    const slots = bars.flat();
-    const range = getStepRange(slots.map(slot => slot.note));
-    const margins = getStaffMargins({ clef: writtenStaff.clef, range });
+    const [[firstSlot]] = bars;
+    const margins = getStaffMargins({ clef: writtenStaff.clef, bars });
     const top = VERTICAL_PADDING + margins.above;
     const height = top + STAFF_HEIGHT + margins.below + VERTICAL_PADDING;
     const staff = positionStaff(writtenStaff, top, pixelsPerSpace);
     const columnWidth = barsWidth / bars.length;
     const getSlotLeft = slotIndex =>
       roundToPixel(
-        barsLeft + (slotIndex - slots[0].slotIndex) * columnWidth,
+        barsLeft + (slotIndex - firstSlot.slotIndex) * columnWidth,
         pixelsPerSpace,
       );
     const { lines, finalBarline, notes } = engraveBars(

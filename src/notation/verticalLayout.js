@@ -1,7 +1,7 @@
 import { clamp } from '../music/math';
-import { getOverflow } from './clefs';
 import { getReachableOverflow } from './counterClef';
 import { RING_RADIUS } from './engraveInterval';
+import { engraveSlot } from './engraveSlot';
 import { engraveClef } from './signatures';
 import { STAFF_HEIGHT, positionStaff } from './staffLines';
 import { getStaff } from './writtenScore';
@@ -19,7 +19,7 @@ const MIN_COLUMN_WIDTH = 5.5;
 // In points.
 const MAX_STAFF_SPACE = 10;
 /** Kept free at each of the four margins: beside the two edges and the interval numbers. */
-const MIN_PADDING = 2;
+const MIN_PADDING = 3;
 const MARGIN_COUNT = 4;
 
 function getIntervalFontSize(height) {
@@ -46,13 +46,22 @@ function getNoteheadMargin(overflow) {
   return (overflow + 1) / 2;
 }
 
-/** The `{ above, below }` staff spaces that a staff's clef and notes need outside its lines. */
-export function getStaffMargins({ clef, range }) {
-  const { above, below } = getOverflow(clef, range);
-  const clefMargin = engraveClef({ clef, top: 0 }, 0).bottom - STAFF_HEIGHT;
+/** The `{ above, below }` staff spaces that a clef and its `bars` need outside the staff lines. */
+export function getStaffMargins({ clef, bars }) {
+  const staff = { clef, top: 0, lineThickness: 0 };
+  const column = { left: 0, center: 0, right: MIN_COLUMN_WIDTH };
+  const shapes = [
+    engraveClef(staff, 0),
+    ...bars
+      .flat()
+      .flatMap(slot => engraveSlot(staff, slot, column, 'whole').symbols),
+  ];
   return {
-    above: Math.max(MIN_MARGIN, getNoteheadMargin(above)),
-    below: Math.max(MIN_MARGIN, getNoteheadMargin(below), clefMargin),
+    above: Math.max(MIN_MARGIN, ...shapes.map(({ top }) => -top)),
+    below: Math.max(
+      MIN_MARGIN,
+      ...shapes.map(({ bottom }) => bottom - STAFF_HEIGHT),
+    ),
   };
 }
 
