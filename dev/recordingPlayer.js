@@ -43,6 +43,7 @@ export function createRecordingPlayer(failures = {}) {
   const output = {
     loadSound: () => throwIfSet(failures.loadError),
     resume: () => throwIfSet(failures.resumeError),
+    isReady: () => false,
     suspendWhenSilent() {},
     getCurrentTime,
     startNote,

@@ -120,3 +120,21 @@ test('play cancels a pending suspension', async () => {
 
   expect(nativeAudio.context.state).toBe('running');
 });
+
+test('starts a preview synchronously on a running context', async () => {
+  await player.preview('piano', [62]);
+
+  player.preview('piano', [64]);
+
+  expect(nativeAudio.sources).toHaveLength(2);
+});
+
+test('a preview cancels a pending suspension', async () => {
+  await player.preview('piano', [62]);
+  player.suspend();
+
+  await player.preview('piano', [64]);
+  jest.runAllTimers();
+
+  expect(nativeAudio.context.state).toBe('running');
+});

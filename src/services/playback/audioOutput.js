@@ -15,6 +15,7 @@ import { startSampledNote } from './sampledNote';
  * @typedef {object} AudioOutput
  * @property {(sound: string) => Promise<void>} loadSound
  * @property {() => Promise<void>} resume Starts the clock.
+ * @property {(sound: string) => boolean} isReady Whether `sound` is loaded and the clock runs.
  * @property {() => void} suspendWhenSilent Stops the clock once the last note has ended.
  * @property {() => number} getCurrentTime
  * @property {(note: NoteEvent) => { stop: () => void }} startNote `stop` releases a sounding
@@ -54,7 +55,6 @@ export function createAudioOutput({
 
   function applySuspendRequest() {
     if (context && isSuspendRequested && activeNoteCount === 0) {
-      isSuspendRequested = false;
       // A context that fails to suspend keeps rendering silence, which needs no handling.
       pendingSuspend = context.suspend().catch(() => {});
     }
@@ -70,6 +70,14 @@ export function createAudioOutput({
     // A device runs `suspend` and `resume` on a thread pool, which could reorder them.
     await pendingSuspend;
     await getContext().resume();
+  }
+
+  function isReady(sound) {
+    return (
+      library.isLoaded(sound) &&
+      !isSuspendRequested &&
+      context.state === 'running'
+    );
   }
 
   function handleNoteEnded() {
@@ -92,6 +100,7 @@ export function createAudioOutput({
   return {
     loadSound: library.loadSound,
     resume,
+    isReady,
     suspendWhenSilent,
     getCurrentTime: () => context.currentTime,
     startNote,

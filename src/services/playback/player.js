@@ -128,11 +128,16 @@ export function createPlayer(output, observeInterruptions) {
   }
 
   /** Sounds `pitches` briefly, one after another, replacing the previous preview. */
-  function preview(sound, pitches) {
+  async function preview(sound, pitches) {
     cancelPreviewRequest();
     const request = { notes: [] };
     previewRequest = request;
-    return prepareOutput({
+    if (output.isReady(sound)) {
+      // Any `await` would delay a drawn note until after the render that its edit causes.
+      startPreviewNotes(sound, pitches);
+      return;
+    }
+    await prepareOutput({
       sound,
       isCurrent: () => request === previewRequest,
       onReady: () => startPreviewNotes(sound, pitches),

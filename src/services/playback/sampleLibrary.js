@@ -44,5 +44,5 @@ export function createSampleLibrary(decodeAsset) {
     };
   }
 
-  return { loadSound, getSample };
+  return { loadSound, isLoaded: sound => samplesBySound.has(sound), getSample };
 }
