@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/common/ListRow';
 import { ModePicker } from '../../components/controls/ModePicker';
 import { TonicPicker } from '../../components/controls/TonicPicker';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { createKey, formatKeyName } from '../../music/key';
 import { MAX_SLOT_COUNT } from '../../music/limits';
 import { PartSelector } from './PartSelector';
@@ -58,9 +59,21 @@ export function ImportReview({
           onChange={onSelectStart}
         />
       )}
-      <PreviewCard result={result} />
-      <WarningList warnings={result.warnings} />
+      <NonShrinkingView key={result.chosenPart}>
+        <PreviewCard result={result} />
+        <WarningList warnings={result.warnings} />
+      </NonShrinkingView>
     </>
+  );
+}
+
+/** Keeps its greatest height. The sheet grows upward, so shrinking would move the controls above. */
+function NonShrinkingView({ children }) {
+  const [{ height }, onLayout] = useMeasuredSize();
+  return (
+    <View onLayout={onLayout} style={{ minHeight: Math.floor(height) }}>
+      {children}
+    </View>
   );
 }
 

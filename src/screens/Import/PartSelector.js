@@ -123,7 +123,7 @@ function buildStyles(palette) {
       borderBottomColor: palette.border,
       borderBottomWidth: StyleSheet.hairlineWidth,
     },
-    label: { marginBottom: 8 },
+    label: { marginBottom: 8, marginTop: 4 },
     changeButton: { flexDirection: 'row-reverse', gap: 6, paddingRight: 10 },
   });
 }

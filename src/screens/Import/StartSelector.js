@@ -32,6 +32,9 @@ export function StartSelector({ startIndex, partSlotCount, onChange }) {
           Slots {startIndex + 1}–{startIndex + MAX_SLOT_COUNT} of{' '}
           {partSlotCount}
         </ThemedText>
+        <ThemedText variant="caption" color="secondaryText">
+          Choose where the melody starts
+        </ThemedText>
         <View style={styles.track}>
           <View style={{ flex: startIndex }} />
           <View style={styles.selectedRange} />
@@ -70,12 +73,13 @@ function buildStyles(palette) {
       paddingVertical: 10,
       rowGap: 12,
     },
-    summary: { flexBasis: 240, flexGrow: 1, gap: 8 },
+    summary: { flexBasis: 240, flexGrow: 1 },
     track: {
       backgroundColor: palette.track,
       borderRadius: RADII.pill,
       flexDirection: 'row',
       height: 6,
+      marginTop: 6,
     },
     selectedRange: {
       backgroundColor: palette.accent,

@@ -16,7 +16,7 @@ export function WarningList({ warnings }) {
           <View style={styles.icon}>
             <TriangleAlert size={14} color={palette.warning} />
           </View>
-          <ThemedText color="warning" style={styles.text}>
+          <ThemedText variant="caption" color="warning" style={styles.text}>
             {warning}
           </ThemedText>
         </View>
@@ -30,12 +30,12 @@ function buildStyles(palette) {
     panel: {
       backgroundColor: palette.tints.warning,
       borderRadius: RADII.control,
-      gap: 4,
+      gap: 6,
       marginTop: 12,
       padding: 12,
     },
     row: { flexDirection: 'row', gap: 8 },
-    icon: { paddingTop: 3 },
-    text: { flex: 1, fontSize: 13 },
+    icon: { paddingTop: 2 },
+    text: { flex: 1 },
   });
 }

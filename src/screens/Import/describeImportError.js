@@ -22,7 +22,8 @@ const CAUSES = {
   missingScore:
     'It is an archive without a MusicXML score. Export the music as a .mid, .musicxml or .mxl file.',
   noPitchedNotes: 'Its parts are empty, or hold only rests or chord symbols.',
-  percussionOnly: 'It has only drums, and a melody needs notes with a pitch.',
+  percussionOnly:
+    'It has only drums. Choose a file that has a voice or a pitched instrument.',
   fileTooLarge: `Discant imports files of up to ${MAX_FILE_MEGABYTES} MB. Export only the part or the bars that you need.`,
   scoreTooLarge: `Its score unpacks to more than ${MAX_SCORE_MEGABYTES} MB. Export only the part or the bars that you need.`,
 };
