@@ -5,7 +5,6 @@ import KeyboardMusic from 'lucide-react-native/icons/keyboard-music';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { StyleSheet } from 'react-native';
-import { Notice } from '../../../components/common/Notice';
 import { ThemedText } from '../../../components/common/ThemedText';
 import { EXPORT_FORMATS } from '../../../formats/encode/exportFormats';
 import { ExportRow } from './ExportRow';
@@ -15,13 +14,13 @@ const FORMAT_CHOICES = [
     format: 'midi',
     icon: KeyboardMusic,
     name: 'MIDI',
-    description: 'For audio workstations, with a track for each voice',
+    description: 'Two tracks, for audio workstations',
   },
   {
     format: 'musicxml',
     icon: FileMusic,
     name: 'MusicXML',
-    description: 'For notation programs, with a staff for each voice',
+    description: 'Two staves, for notation programs',
   },
   {
     format: 'mxl',
@@ -33,7 +32,6 @@ const FORMAT_CHOICES = [
 
 /** The three file formats, then the handout and the worksheet. */
 export function ExportChoices({
-  hasLine,
   hasOptions,
   activeTaskId,
   onChooseFormat,
@@ -44,12 +42,6 @@ export function ExportChoices({
   return (
     <>
       <SectionLabel>Both voices</SectionLabel>
-      {!hasLine && (
-        <Notice
-          message="Finish a valid counter-line to export both voices."
-          style={styles.notice}
-        />
-      )}
       {FORMAT_CHOICES.map(({ format, icon, name, description }) => (
         <ExportRow
           key={format}
@@ -57,7 +49,7 @@ export function ExportChoices({
           title={`${name} (${EXPORT_FORMATS[format].extension})`}
           description={description}
           isBusy={activeTaskId === format}
-          disabled={isBusy || !hasLine}
+          disabled={isBusy}
           onPress={() => onChooseFormat(format)}
         />
       ))}
@@ -67,7 +59,7 @@ export function ExportChoices({
           icon={ListChecks}
           tone="warning"
           title="Handout"
-          description="The options you choose, with interval numbers"
+          description="Several options, with interval numbers"
           trailingIcon={ChevronRight}
           disabled={isBusy}
           onPress={onChooseHandout}
@@ -101,5 +93,4 @@ function SectionLabel({ children }) {
 
 const styles = StyleSheet.create({
   label: { marginBottom: 8, marginTop: 12 },
-  notice: { marginBottom: 12 },
 });

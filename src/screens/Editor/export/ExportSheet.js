@@ -15,25 +15,24 @@ import { useExportTask } from './useExportTask';
 const MAX_OPTION_LIST_HEIGHT = 474;
 
 function describeExport(project, option, notationValue) {
-  const lineName =
-    option && (option.rank > 0 ? `Option ${option.rank}` : 'Your line');
+  const lineName = option.rank > 0 ? `Option ${option.rank}` : 'Your line';
   const noteValueName =
     notationValue === 'whole' ? 'Whole notes' : 'Half notes';
-  return [project.title, lineName, noteValueName].filter(Boolean).join(' · ');
+  return [project.title, lineName, noteValueName].join(' · ');
 }
 
 /**
  * Exports one line in a chosen format, a handout of several options, or a worksheet.
  * It closes once a file is shared, and stays open after a cancel or a failure.
  * @param {object} props
- * @param {object | null} props.option The line to export. A student's own line has rank 0.
+ * @param {object} props.option The line to export. A student's own line has rank 0.
  * @param {object[]} props.options The lines that a handout can show. If empty, there is no handout.
  */
 export function ExportSheet({ project, option, options, onClose }) {
   const { notationValue } = useSettings().settings;
   const { activeTaskId, runTask } = useExportTask(onClose);
   const [isChoosingOptions, setIsChoosingOptions] = useState(false);
-  const [checkedKeys, setCheckedKeys] = useState(option ? [option.key] : []);
+  const [checkedKeys, setCheckedKeys] = useState([option.key]);
   const request = { project, notationValue };
 
   const toggleOption = useCallback(optionKey => {
@@ -85,7 +84,6 @@ export function ExportSheet({ project, option, options, onClose }) {
       onClose={onClose}
     >
       <ExportChoices
-        hasLine={Boolean(option)}
         hasOptions={options.length > 0}
         activeTaskId={activeTaskId}
         onChooseFormat={format =>

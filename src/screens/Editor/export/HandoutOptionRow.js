@@ -4,6 +4,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { ContourThumbnail } from '../../../components/ContourThumbnail';
 import { ListRow } from '../../../components/common/ListRow';
 import { usePalette } from '../../../context/AppearanceContext';
+import { formatScore } from '../../../explain/phrases';
 import { useStyles } from '../../../hooks/useStyles';
 import { getPitches } from '../../../music/line';
 import { MAX_SHEET_WIDTH } from '../../../theme/metrics';
@@ -23,7 +24,7 @@ export const HandoutOptionRow = memo(function HandoutOptionRowContent({
   const styles = useStyles(buildStyles);
   const sheetWidth = Math.min(useWindowDimensions().width, MAX_SHEET_WIDTH);
   const title = `Option ${option.rank}`;
-  const description = `Score ${option.score.toFixed(3)}${option.isKept ? ' · Kept' : ''}`;
+  const description = `Score ${formatScore(option.score)}${option.isKept ? ' · Kept' : ''}`;
   return (
     <ListRow
       hasDivider
