@@ -4,10 +4,12 @@
  */
 const { readFileSync, readdirSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
+const Metro = require('metro');
 const { dependencies } = require('../package.json');
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'src/constants/licenses.json');
+const PACKAGE_DIRECTORY_PATTERN = /^.*\/node_modules\/(@[^/]+\/)?[^/]+/;
 
 const ASSETS = [
   {
@@ -48,22 +50,37 @@ function readAssetCredit({ licensePath, ...credit }) {
 }
 
 function readPackageCredit(directory) {
-  const { name, license, author } = require(
+  const { name, license, licenses, author } = require(
     path.join(directory, 'package.json'),
   );
-  const fileName = readdirSync(directory).find(entry =>
+  const licenseId = license ?? licenses[0].type;
+  // The packages of React Native's repository share the license file of react-native.
+  const licenseDirectory = name.startsWith('@react-native/')
+    ? path.join(ROOT_DIRECTORY, 'node_modules/react-native')
+    : directory;
+  const fileName = readdirSync(licenseDirectory).find(entry =>
     /^licen[cs]e/i.test(entry),
   );
   const text = fileName
-    ? readParagraphs(path.join(directory, fileName))
-    : `Published under the ${license} licence by ${author?.name ?? author ?? 'its authors'}.`;
-  return { name, licenseId: license, text };
+    ? readParagraphs(path.join(licenseDirectory, fileName))
+    : `Published under the ${licenseId} licence by ${author.name ?? author}.`;
+  return { name, licenseId, text };
 }
 
+/** The direct dependencies, and every other package that has a module in a release bundle. */
 async function listPackageDirectories() {
-  return Object.keys(dependencies).map(name =>
+  const config = await Metro.loadConfig({ cwd: ROOT_DIRECTORY });
+  const directories = Object.keys(dependencies).map(name =>
     path.join(ROOT_DIRECTORY, 'node_modules', name),
   );
+  for (const platform of ['android', 'ios']) {
+    const entries = [path.join(ROOT_DIRECTORY, 'index.js')];
+    const graph = await Metro.buildGraph(config, { entries, platform });
+    for (const modulePath of graph.dependencies.keys()) {
+      directories.push(PACKAGE_DIRECTORY_PATTERN.exec(modulePath)?.[0]);
+    }
+  }
+  return [...new Set(directories)].filter(Boolean);
 }
 
 async function generateLicenses() {
