@@ -13,6 +13,10 @@ export function ListHeading({
   onImport,
   onChooseClassic,
 }) {
+  const countText =
+    projectCount > 0
+      ? formatCount(projectCount, 'melody', 'melodies')
+      : 'Your melodies';
   const classicButton = (
     <Button
       label="Start from a classic melody"
@@ -29,9 +33,7 @@ export function ListHeading({
             Projects
           </ThemedText>
           <ThemedText variant="caption" color="secondaryText">
-            {projectCount > 0
-              ? `${formatCount(projectCount, 'melody', 'melodies')} on this device`
-              : 'Melodies on this device'}
+            {isSingleRow ? `${countText} on this device` : countText}
           </ThemedText>
         </View>
         {isSingleRow && classicButton}

@@ -12,7 +12,7 @@ import {
   getStatusPill,
 } from './projectSummary';
 
-const WIDE_THUMBNAIL = { width: 208, height: 64 };
+const WIDE_THUMBNAIL = { width: 230, height: 64 };
 const NARROW_THUMBNAIL = { width: 96, height: 64 };
 
 /** The pressable part of a project's row: thumbnail, title, details and status. */

@@ -31,7 +31,8 @@ function buildStyles(palette) {
       borderTopColor: palette.border,
       borderTopWidth: StyleSheet.hairlineWidth,
     },
-    label: { flexGrow: 1 },
-    control: { paddingVertical: 8 },
+    // The label takes the spare width of a shared line; a wrapped control fills its own line.
+    label: { flexGrow: 1000 },
+    control: { flexGrow: 1, paddingVertical: 8 },
   });
 }
