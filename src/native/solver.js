@@ -16,10 +16,7 @@ function runSerializedSearch(requestJson) {
 export function createDeviceSolver() {
   let runtime = null;
   return createSolver(async request => {
-    runtime ??= createWorkletRuntime({
-      name: 'solver',
-      enableNetworking: false,
-    });
+    runtime ??= createWorkletRuntime({ name: 'solver' });
     const responseJson = await runOnRuntimeAsync(
       runtime,
       runSerializedSearch,

@@ -73,10 +73,9 @@ export function findViablePitches(lattice, fixedPitches, columnIndex) {
 }
 
 /** The shortest run of columns that no path crosses, the earliest among equals; `[]` if none. */
-export function findImpassableColumns(lattice) {
+export function findImpassableColumns(lattice, fixedPitches) {
   const columnIndexes = lattice.entryEdges.map((_, index) => index);
-  const freePitches = columnIndexes.map(() => null);
-  const stopIndexes = findStopIndexes(lattice, freePitches, columnIndexes);
+  const stopIndexes = findStopIndexes(lattice, fixedPitches, columnIndexes);
   let shortestRun = [];
   stopIndexes.forEach((stopIndex, startIndex) => {
     const run = columnIndexes.slice(startIndex, stopIndex + 1);
@@ -95,8 +94,11 @@ export function findImpassableColumns(lattice) {
  */
 export function findConflictingColumns(lattice, fixedPitches) {
   const columnIndexes = [];
-  let conflictingPitches = fixedPitches;
-  for (let columnIndex = 0; columnIndex < fixedPitches.length; columnIndex++) {
+  const impassableIndexes = findImpassableColumns(lattice, fixedPitches);
+  let conflictingPitches = fixedPitches.map((pitch, index) =>
+    impassableIndexes.includes(index) ? pitch : null,
+  );
+  for (const columnIndex of impassableIndexes) {
     if (fixedPitches[columnIndex] === null) {
       continue;
     }

@@ -35,7 +35,8 @@ import { buildSuffixTables, countPaths } from './suffixTables';
  */
 
 function findFault(lattice, fixedPitches) {
-  const impassableIndexes = findImpassableColumns(lattice);
+  const freePitches = fixedPitches.map(() => null);
+  const impassableIndexes = findImpassableColumns(lattice, freePitches);
   const isFixedPitchConflict = impassableIndexes.length === 0;
   const columnIndexes = isFixedPitchConflict
     ? findConflictingColumns(lattice, fixedPitches)
