@@ -8,6 +8,7 @@ import { getKeyEvidence } from './review/getKeyEvidence';
 import { listWarnings } from './review/listWarnings';
 import { shiftIntoRange } from './review/shiftIntoRange';
 import { snapToKey } from './review/snapToKey';
+import { spellSourceNotes } from './review/spellSourceNotes';
 
 /**
  * @typedef {object} ImportResult
@@ -50,6 +51,11 @@ export function buildImportResult(musicFile, choices) {
   const middleIndex = startIndex + Math.floor((notes.length - 1) / 2);
   const evidence = getKeyEvidence(part, middleIndex);
   const detectedKey = detectKey(evidence.pitches, evidence.signature);
+  const spelledNotes = spellSourceNotes(
+    notes,
+    createKey(detectedKey),
+    evidence.signature?.fifths,
+  );
   const key = createKey({
     mode: choices.mode ?? detectedKey.mode,
     tonic: choices.tonic ?? detectedKey.tonic,
@@ -58,7 +64,7 @@ export function buildImportResult(musicFile, choices) {
     pitches: scalePitches,
     musicaFicta,
     snaps,
-  } = snapToKey(notes, key, evidence.signature?.fifths);
+  } = snapToKey(spelledNotes, key);
   const { pitches, octaveShift } = shiftIntoRange(scalePitches);
 
   return {

@@ -41,6 +41,14 @@ describe('snapping', () => {
     ).toBe('G4 A4 D4 C4');
   });
 
+  test('keeps the letter that a MIDI note has in the detected key', async () => {
+    const result = await importBytes(
+      buildMidi([buildLineEvents('G4 F4 E4 D4')]),
+      { mode: 'lydian' },
+    );
+    expect(formatImportedMelody(result)).toBe('G♯4 F♯4 E4 D4');
+  });
+
   test('names each snapped note once', async () => {
     const { warnings } = await importLine('F#4 Bb4 F#4 D4 C4', C_MAJOR);
     expect(warnings).toContain(

@@ -7,25 +7,17 @@ import {
 } from '../../music/key';
 import { getPitches, getSoundingIndexes } from '../../music/line';
 import { MODES } from '../../music/modes';
-import { ENHARMONIC_FIFTHS } from './detectKey';
 
 /**
  * Moves each note outside the scale a semitone, to the scale note of the same letter. A 7–1
  * cadence keeps its sound: `musicaFicta` is on if the 7th was raised, and off if it was not.
- * @param {({ pitch: number, step?: number } | null)[]} sourceNotes
+ * @param {(import('../../music/note').Note | null)[]} sourceNotes
  * @param {import('../../music/key').Key} key
- * @param {number} [sourceFifths] The signature under which `step` was written.
  * @returns {{ pitches: (number | null)[], musicaFicta: boolean, snaps: { from, to }[] }} `from`
  *   and `to` are notes.
  */
-export function snapToKey(sourceNotes, key, sourceFifths = key.fifths) {
-  // A score in F♯ major becomes G♭ major, which moves every letter up by one.
-  const stepOffset = Math.trunc(
-    (sourceFifths - key.fifths) / ENHARMONIC_FIFTHS,
-  );
-  const notes = sourceNotes.map(
-    note => note && spellNote(key, note, stepOffset),
-  );
+export function snapToKey(sourceNotes, key) {
+  const notes = sourceNotes.map(note => note && respellNote(key, note));
   const leadingIndex = findCadentialSeventhIndex(key, notes);
   const isRaised =
     leadingIndex !== -1 && isRaisedLeadingPitch(key, notes[leadingIndex].pitch);
@@ -45,15 +37,12 @@ export function snapToKey(sourceNotes, key, sourceFifths = key.fifths) {
   };
 }
 
-/** Keeps the written letter of a chromatic note if the scale has that letter a semitone away. */
-function spellNote(key, { pitch, step }, stepOffset) {
-  if (step === undefined || isPitchInScale(key, pitch)) {
-    return spellPitch(key, pitch);
-  }
-  const scaleNote = getScaleNote(key, step + stepOffset);
-  return Math.abs(scaleNote.pitch - pitch) === 1
-    ? { step: scaleNote.step, pitch }
-    : spellPitch(key, pitch);
+/** Keeps the letter of a chromatic note if the scale has that letter a semitone away. */
+function respellNote(key, note) {
+  const distance = Math.abs(getScaleNote(key, note.step).pitch - note.pitch);
+  return distance === 1 && !isPitchInScale(key, note.pitch)
+    ? note
+    : spellPitch(key, note.pitch);
 }
 
 /** The index of a penultimate 7th degree that ficta would raise, or -1. */

@@ -7,6 +7,14 @@ import { ImportReview } from './ImportReview';
 import { ReadingProgress } from './ReadingProgress';
 import { useImportResult } from './useImportResult';
 
+/** Counts the warnings if there is more than the usual one, since they may be scrolled out of view. */
+function summarizeResult({ fileName, parts, warnings }) {
+  const summary = `${fileName} · ${formatCount(parts.length, 'part')} found`;
+  return warnings.length > 1
+    ? `${summary} · ${warnings.length} warnings`
+    : summary;
+}
+
 /** One sheet for the reading, review and error states, so that it stays open between them. */
 export function ImportSheet({ importState, onConfirm, onPickFile, onClose }) {
   const { status, fileName, progress, error } = importState;
@@ -38,11 +46,7 @@ export function ImportSheet({ importState, onConfirm, onPickFile, onClose }) {
   return (
     <Sheet
       title={result ? 'Review import' : 'Import'}
-      subtitle={
-        result
-          ? `${fileName} · ${formatCount(result.parts.length, 'part')} found`
-          : fileName
-      }
+      subtitle={result ? summarizeResult(result) : fileName}
       footer={footer}
       onClose={onClose}
     >
