@@ -58,6 +58,15 @@ test('pressing a swiped row closes it without opening the project', async ({
   await expect(getRows(page, 'Study 1')).toBeInViewport({ ratio: 0.99 });
 });
 
+test('a swiped row that a search hides comes back closed', async ({ page }) => {
+  await openWithProjects(page, buildStudies(8));
+  await swipeRow(page, 'Study 1');
+  await page.getByLabel('Search projects').fill('fugue');
+  await getButton(page, 'Clear search').click();
+  await getRows(page, 'Study 1').click();
+  await expect(page.getByLabel('Melody notes')).toBeVisible();
+});
+
 test('the list scrolls to a new duplicate', async ({ page }) => {
   await openWithProjects(page, buildStudies(12));
   await chooseRowAction(page, 'Study 12', 'Duplicate');

@@ -1,5 +1,10 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import { ContourThumbnail } from '../../components/ContourThumbnail';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -11,6 +16,7 @@ import { StorageNotices } from './StorageNotices';
 const MAX_CARD_WIDTH = 484;
 const CARD_BORDER_WIDTH = 1;
 const ILLUSTRATION_ASPECT_RATIO = 2.8;
+const MAX_ILLUSTRATION_HEIGHT_RATIO = 0.2;
 const ILLUSTRATION = {
   melodyPitches: [62, 65, 64, 62, 67, 65, 69, 67, 65, 64, 62],
   counterPitches: [81, 74, 76, 77, 76, 74, 72, 71, 74, 73, 74],
@@ -22,6 +28,11 @@ export function EmptyState({ list, onNew, onImport, onChooseClassic }) {
     usePageLayout(MAX_CARD_WIDTH);
   const padding = isNarrow || isShort ? 20 : 32;
   const illustrationWidth = contentWidth - 2 * (padding + CARD_BORDER_WIDTH);
+  const { height } = useWindowDimensions();
+  const illustrationHeight = Math.min(
+    illustrationWidth / ILLUSTRATION_ASPECT_RATIO,
+    height * MAX_ILLUSTRATION_HEIGHT_RATIO,
+  );
   return (
     <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
       <StorageNotices list={list} />
@@ -30,7 +41,7 @@ export function EmptyState({ list, onNew, onImport, onChooseClassic }) {
           <ContourThumbnail
             {...ILLUSTRATION}
             width={illustrationWidth}
-            height={illustrationWidth / ILLUSTRATION_ASPECT_RATIO}
+            height={illustrationHeight}
           />
         )}
         <View style={styles.group}>

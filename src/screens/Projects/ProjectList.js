@@ -41,11 +41,6 @@ export function ProjectList({ list, ...startHandlers }) {
     listRef.current.scrollToOffset({ offset: 0 });
   }, [lastEditTimestamp]);
 
-  function handleQueryChange(text) {
-    setSwipedId(null);
-    setQuery(text);
-  }
-
   const header = (
     <View style={styles.header}>
       <ListHeading
@@ -55,7 +50,7 @@ export function ProjectList({ list, ...startHandlers }) {
       />
       <StorageNotices list={list} />
       {(projects.length >= SEARCH_MIN_PROJECT_COUNT || query !== '') && (
-        <SearchField value={query} onChange={handleQueryChange} />
+        <SearchField value={query} onChange={setQuery} />
       )}
       {loadStatus === 'loading' && <LoadingRows />}
       {query !== '' && matchingProjects.length === 0 && (

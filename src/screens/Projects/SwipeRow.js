@@ -5,6 +5,7 @@ import { ThemedText } from '../../components/common/ThemedText';
 import { Touchable } from '../../components/common/Touchable';
 import { getButtonVariant } from '../../components/common/buttonVariants';
 import { usePalette } from '../../context/AppearanceContext';
+import { useStableCallback } from '../../hooks/useStableCallback';
 
 const ACTION_WIDTH = 80;
 
@@ -20,14 +21,13 @@ export function SwipeRow({
   children,
 }) {
   const swipeableRef = useRef(null);
-  const wasSwipedRef = useRef(false);
+  const closeRow = useStableCallback(() => {
+    swipeableRef.current?.close();
+    onClose();
+  });
 
-  useEffect(() => {
-    if (wasSwipedRef.current && !isSwiped) {
-      swipeableRef.current.close();
-    }
-    wasSwipedRef.current = isSwiped;
-  }, [isSwiped]);
+  // The cleanup runs when the parent clears `isSwiped`, and when the list unmounts an open row.
+  useEffect(() => (isSwiped ? closeRow : undefined), [isSwiped, closeRow]);
 
   // The container keeps its width while empty, because Swipeable measures it as a drag starts.
   const renderActions = () => (
