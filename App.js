@@ -20,13 +20,13 @@ export default function App({ dependencies }) {
           <SettingsProvider>
             <AppearanceProvider>
               <ProjectsProvider>
-                <CrashBoundary>
-                  <ImportProvider>
+                <ImportProvider>
+                  <CrashBoundary>
                     <OverlayHost>
                       <RootNavigator />
                     </OverlayHost>
-                  </ImportProvider>
-                </CrashBoundary>
+                  </CrashBoundary>
+                </ImportProvider>
               </ProjectsProvider>
               <ToastHost />
             </AppearanceProvider>

@@ -7,6 +7,7 @@ import { createDeviceFileStore } from './src/native/fileStore';
 import { createDeviceHaptics } from './src/native/haptics';
 import { createDevicePlayer } from './src/native/player';
 import { createDeviceSolver } from './src/native/solver';
+import { createDeviceSystemAppearance } from './src/native/systemAppearance';
 
 const dependencies = {
   fileStore: createDeviceFileStore(),
@@ -15,6 +16,7 @@ const dependencies = {
   exporter: createDeviceExporter(),
   fileSource: createDeviceFileSource(),
   haptics: createDeviceHaptics(),
+  systemAppearance: createDeviceSystemAppearance(),
 };
 
 function DeviceApp() {

@@ -36,12 +36,18 @@ function removeTemporaryPath(path) {
   return RNFS.unlink(path).catch(() => {});
 }
 
+/** iOS puts "Open with" copies in the Inbox, where one stays if the app is killed while reading it. */
+function removeStaleInboxFiles(launchUrl) {
+  if (Platform.OS === 'ios' && !launchUrl) {
+    removeTemporaryPath(`${RNFS.DocumentDirectoryPath}/Inbox`);
+  }
+}
+
 /** The `FileSource` of a device: the system picker and "Open with Discant". */
 export function createDeviceFileSource() {
   const copyDirectory = `${RNFS.CachesDirectoryPath}/imports`;
   const staleCopyRemoval = removeTemporaryPath(copyDirectory);
   let copyCount = 0;
-  let isLaunchUrlHandled = false;
 
   // iOS hands the app its own copy of a file. Android grants access to the user's original.
   function createSourceFile({ uri, name, size }) {
@@ -92,11 +98,11 @@ export function createDeviceFileSource() {
       }
     }
 
-    // `getInitialURL` repeats its answer for the life of the process.
-    if (!isLaunchUrlHandled) {
-      isLaunchUrlHandled = true;
-      Linking.getInitialURL().then(url => handleUrl({ url }));
-    }
+    // On Android, JavaScript outlives an activity, and each new activity has its own launch URL.
+    Linking.getInitialURL().then(url => {
+      removeStaleInboxFiles(url);
+      handleUrl({ url });
+    });
     const subscription = Linking.addEventListener('url', handleUrl);
     return () => subscription.remove();
   }

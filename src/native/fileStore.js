@@ -50,7 +50,11 @@ export function createDeviceFileStore() {
           await RNFS.readFile(resolvePath(path), 'base64'),
         );
       } catch (error) {
-        if (error.code === 'ENOENT') {
+        // Android reports any failure to open a file as ENOENT.
+        if (
+          error.code === 'ENOENT' &&
+          !(await RNFS.exists(resolvePath(path)))
+        ) {
           return null;
         }
         throw error;

@@ -15,6 +15,7 @@ jest.mock('@react-native-documents/picker', () => ({
 
 jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
+  DocumentDirectoryPath: '/documents',
   copyFile: jest.fn(async () => {}),
   mkdir: jest.fn(async () => {}),
   readFile: jest.fn(async () => 'AQID'),
@@ -98,12 +99,28 @@ test('on iOS, reads and removes the inbox copy at its decoded path', async () =>
   expect(RNFS.unlink).toHaveBeenLastCalledWith('/app/Inbox/No. #1.mid');
 });
 
-test('reports the file that launched the app to the first subscriber only', async () => {
-  Linking.getInitialURL.mockResolvedValue('file:///app/Inbox/hymn.mid');
+test('reports the launch file of each new Android activity', async () => {
   const fileSource = createDeviceFileSource();
+  Linking.getInitialURL.mockResolvedValue('content://files/hymn.mid');
   expect(await recordOpenedNames(fileSource)).toEqual(['hymn.mid']);
-  expect(await recordOpenedNames(fileSource)).toEqual([]);
+  Linking.getInitialURL.mockResolvedValue('content://files/carol.mid');
+  expect(await recordOpenedNames(fileSource)).toEqual(['carol.mid']);
 });
+
+test.each([
+  [null, true],
+  ['file:///documents/Inbox/hymn.mid', false],
+])(
+  'with launch URL %s, removal of the iOS Inbox is %s',
+  async (launchUrl, isRemoved) => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    Linking.getInitialURL.mockResolvedValue(launchUrl);
+    await recordOpenedNames(createDeviceFileSource());
+    expect(RNFS.unlink.mock.calls.flat().includes('/documents/Inbox')).toBe(
+      isRemoved,
+    );
+  },
+);
 
 test.each([
   [
