@@ -16,9 +16,12 @@ import { parseNoteName } from './parseNoteName';
 
 /** The hyphen, then the dashes and minus signs that keyboards substitute for it. */
 const DASHES = '\\-\u2010-\u2015\u2212\uFF0D\u30FC';
-const SEPARATORS = '\\s,;|\u200B\u2016\u3001\uFF0C\uFF5C';
-const TOKEN_PATTERN = new RegExp(`[${DASHES}]|[^${DASHES}${SEPARATORS}]+`, 'g');
+const SEPARATORS = '\\s,.;|\u200B\u2016\u3001\uFF0C\uFF5C';
+
+/** A dash that follows a note without a space stays in its token: "D4-F4" may not mean a rest. */
+const TOKEN_PATTERN = new RegExp(`[${DASHES}]|[^${SEPARATORS}]+`, 'g');
 const REST_PATTERN = new RegExp(`^[${DASHES}]$`);
+const JOINED_NOTES_PATTERN = new RegExp(`^[a-g][#b♯♭♮]?\\d[a-g${DASHES}]`, 'i');
 const MAX_QUOTED_LENGTH = 12;
 
 /** @returns {TextError} */
@@ -40,11 +43,11 @@ function findNameError(token) {
     token.text.length > MAX_QUOTED_LENGTH
       ? `${token.text.slice(0, MAX_QUOTED_LENGTH)}…`
       : token.text;
-  if (/^([a-g][#b♯♭♮]?\d)[a-g]/i.test(token.text)) {
+  if (JOINED_NOTES_PATTERN.test(token.text)) {
     return createTextError(
       'missingSpace',
       token,
-      `Put a space between the notes in “${quotedText}”.`,
+      `Put a space after each note in “${quotedText}”. A - on its own is a rest.`,
     );
   }
   return createTextError(

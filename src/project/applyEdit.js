@@ -1,9 +1,10 @@
+import { isRaisedLeadingPitch } from '../music/ficta';
 import { createKey } from '../music/key';
 import { MAX_SLOT_COUNT } from '../music/limits';
 import { createEmptyLine, getPitches, trimTrailingRests } from '../music/line';
+import { alignColumns } from './alignColumns';
 import {
   EMPTY_COLUMN,
-  alignColumns,
   createCounterEntry,
   readColumns,
   writeColumns,
@@ -17,6 +18,8 @@ import { transposeColumns } from './transposeColumns';
  * @property {import('./createProject').Project} project
  * @property {{ key: object, columns: object[] } | null} keyOrigin The key and notes as of the last
  *   note edit, from which each key change is computed. `null` until the key changes.
+ * @property {object[]} [typingOrigin] The columns before the current run of typed edits. Each of them
+ *   starts from these, so a note that is deleted and retyped keeps its pin and practice note.
  */
 
 function replaceColumns(project, columns) {
@@ -49,21 +52,23 @@ function setPins({ project }, { slots }) {
 }
 
 /** Replaces the melody with typed `pitches`. `fields` holds a key or ficta that the text implies. */
-function replaceMelody({ project }, { pitches, fields }) {
+function replaceMelody({ project, typingOrigin }, { pitches, fields }) {
+  const origin =
+    typingOrigin ??
+    readColumns(project).slice(
+      0,
+      trimTrailingRests(getPitches(project.melody)).length,
+    );
+  const hasCounterEntries = origin.some(
+    column => column.pin || column.practice,
+  );
   const typedPitches =
     pitches.length > 0 ? pitches : createEmptyLine(NEW_PROJECT_SLOT_COUNT);
-  const previousColumns = readColumns(project).slice(
-    0,
-    trimTrailingRests(getPitches(project.melody)).length,
-  );
-  const alignedColumns = alignColumns(
-    previousColumns,
-    trimTrailingRests(typedPitches),
-  );
-  const columns = typedPitches.map(
-    (_, index) => alignedColumns[index] ?? EMPTY_COLUMN,
-  );
-  return replaceColumns({ ...project, ...fields }, columns);
+  const columns = alignColumns(hasCounterEntries ? origin : [], typedPitches);
+  return {
+    ...replaceColumns({ ...project, ...fields }, columns),
+    typingOrigin: origin,
+  };
 }
 
 function insertSlot({ project }, { slotIndex }) {
@@ -109,8 +114,18 @@ function setFields({ project, keyOrigin }, { fields }) {
   };
 }
 
+/** The pins stay as the solver verified them. A student's raised leading note follows the new cadence. */
 function applyFix({ project }, { fields }) {
-  return { project: { ...project, ...fields }, keyOrigin: null };
+  const fixedProject = { ...project, ...fields };
+  const previousKey = createKey(project);
+  const columns = readColumns(fixedProject).map((column, index) =>
+    column.practice &&
+    isRaisedLeadingPitch(previousKey, fixedProject.practicePitches[index])
+      ? { ...column, practice: { ...column.practice, alteration: null } }
+      : column,
+  );
+  const { practicePitches } = writeColumns(fixedProject, columns);
+  return { project: { ...fixedProject, practicePitches }, keyOrigin: null };
 }
 
 const EDIT_HANDLERS = {

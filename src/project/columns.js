@@ -88,33 +88,3 @@ export function writeColumns(project, columns) {
     practicePitches: buildLine('practice'),
   };
 }
-
-/**
- * The columns for a retyped melody. Notes that match at the start and at the end keep their
- * columns, so a note typed or deleted in the middle acts as an inserted or deleted column.
- */
-export function alignColumns(columns, pitches) {
-  const sharedCount = Math.min(columns.length, pitches.length);
-  let prefixCount = 0;
-  while (
-    prefixCount < sharedCount &&
-    columns[prefixCount].pitch === pitches[prefixCount]
-  ) {
-    prefixCount++;
-  }
-  let suffixCount = 0;
-  while (
-    prefixCount + suffixCount < sharedCount &&
-    columns.at(-1 - suffixCount).pitch === pitches.at(-1 - suffixCount)
-  ) {
-    suffixCount++;
-  }
-  const headColumns = columns.slice(0, columns.length - suffixCount);
-  const head = pitches
-    .slice(0, pitches.length - suffixCount)
-    .map((pitch, index) => ({
-      ...(headColumns[index] ?? EMPTY_COLUMN),
-      pitch,
-    }));
-  return [...head, ...columns.slice(headColumns.length)];
-}
