@@ -15,7 +15,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.js'],
-  resolver: 'react-native-reanimated/jest/resolver',
+  resolver: '<rootDir>/test/support/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   transform: {

@@ -1,12 +1,12 @@
 import { getIntervalNumber } from '../music/interval';
 import { getSlotIndexes } from './dyad';
+import { findImperfectRuns } from './findImperfectRuns';
 import { createMotion, createMotions } from './motion';
 import {
   DYAD_RULES,
   MAX_IMPERFECT_RUN_LENGTH,
   MAX_RANGE_INTERVAL,
   MOTION_RULES,
-  extendsImperfectRun,
   isClosingInterval,
   isClosingMotion,
   isMissingFicta,
@@ -31,16 +31,7 @@ function findMotionViolations(context, motion) {
 }
 
 function findRunViolations(motions) {
-  const runs = [];
-  for (const { from, to } of motions.filter(extendsImperfectRun)) {
-    const currentRun = runs.at(-1);
-    if (currentRun?.at(-1) === from) {
-      currentRun.push(to);
-    } else {
-      runs.push([from, to]);
-    }
-  }
-  return runs
+  return findImperfectRuns(motions)
     .filter(run => run.length > MAX_IMPERFECT_RUN_LENGTH)
     .map(run => createViolation('imperfectRun', run));
 }

@@ -35,8 +35,8 @@ function describeEndingFault(project, key) {
 }
 
 /**
- * Why the solver's `result` for `project` has no options.
- * @returns {{ reason: string, detail: string }} The text of the reason chip and the line beneath it.
+ * Why the solver's `result` for `project` has no options: the `reason` for the chip, a one-line
+ * `summary` beneath it, and an `elaboration` for layouts that have room.
  */
 export function describeFailure(
   project,
@@ -47,25 +47,30 @@ export function describeFailure(
   if (status === 'tooShort') {
     return {
       reason: `Add at least ${MIN_NOTE_COUNT} notes`,
-      detail: `${endingAdvice} The counter-line then appears by itself.`,
+      summary: endingAdvice,
+      elaboration: 'The counter-line then appears by itself.',
     };
   }
   if (reasonCode === 'invalidMelodyEnding') {
     return {
       reason: 'melody must end by step',
-      detail: `${endingAdvice} ${describeEndingFault(project, key)}`,
+      summary: endingAdvice,
+      elaboration: describeEndingFault(project, key),
     };
   }
   const slots = formatSlots(faultSlotIndexes);
   if (reasonCode === 'conflictingPins') {
+    const isSinglePin = faultSlotIndexes.length === 1;
     return {
       reason: 'pinned notes do not fit',
-      detail: `No valid line can keep the ${faultSlotIndexes.length === 1 ? 'pin' : 'pins'} on ${slots}.`,
+      summary: `Check the ${isSinglePin ? 'pin' : 'pins'} on ${slots}.`,
+      elaboration: `No valid line can pass through ${isSinglePin ? 'it' : 'them together'}.`,
     };
   }
   return {
     reason: 'no line fits this melody',
-    detail: `No line ${project.position} the melody can get through ${slots} without breaking a rule.`,
+    summary: `Check ${slots}.`,
+    elaboration: `No line ${project.position} the melody gets through that passage without breaking a rule.`,
   };
 }
 

@@ -5,14 +5,8 @@ import { typeNotes } from '../support/editorScreen';
 import { pressControl } from '../support/projectsScreen';
 import { renderApp } from '../support/renderApp';
 
-async function renderEmptyApp() {
-  const dependencies = await renderApp();
-  await screen.findByText('No melodies yet');
-  return dependencies;
-}
-
 async function exportMelody(noteNames) {
-  const { exporter } = await renderEmptyApp();
+  const { exporter } = await renderApp();
   await pressControl('button', 'New');
   await typeNotes(noteNames);
   await pressControl('button', 'Export');
@@ -23,7 +17,7 @@ async function exportMelody(noteNames) {
 
 test('check 10: a MusicXML export imports as two parts, with the original melody', async () => {
   const { fileName, bytes } = await exportMelody(FUX_MELODY);
-  const { fileSource } = await renderEmptyApp();
+  const { fileSource } = await renderApp();
 
   fileSource.queuePickedFile(createMemoryFile(fileName, bytes));
   await pressControl('button', 'Import');

@@ -1,8 +1,6 @@
 import { spellLine } from '../../src/music/ficta';
-import { createKey } from '../../src/music/key';
 import { createSlots, getPitches } from '../../src/music/line';
-import { MODE_IDS, TONICS } from '../../src/music/modes';
-import { formatNoteName } from '../../src/music/note';
+import { formatLineText as formatNotes } from '../../src/music/lineText';
 import { parseNoteName } from '../../src/music/parseNoteName';
 import { createProject } from '../../src/project/createProject';
 import { DEFAULT_SETTINGS } from '../../src/project/defaultSettings';
@@ -15,10 +13,7 @@ export function parsePitches(noteNames) {
   return getPitches(noteNames.split(' ').map(parseNoteName));
 }
 
-/** Notes with `null` rests to "D4 - C♯4". */
-export function formatNotes(notes) {
-  return notes.map(note => (note ? formatNoteName(note) : '-')).join(' ');
-}
+export { formatNotes };
 
 /** `[62, null, 61]` to "D4 - C♯4", spelled in the project's key. */
 export function formatPitches(project, pitches) {
@@ -33,7 +28,4 @@ export function buildProject(noteNames = FUX_MELODY, overrides = {}) {
   });
 }
 
-/** The 84 keys. */
-export const ALL_KEYS = MODE_IDS.flatMap(mode =>
-  TONICS.map(tonic => createKey({ tonic, mode })),
-);
+export { ALL_KEYS } from '../../src/music/key';

@@ -6,7 +6,6 @@ import { renderApp } from './renderApp';
 /** Renders the app, presses Import and picks a file. Returns the dependencies. */
 export async function renderImport(bytes, fileOverrides) {
   const dependencies = await renderApp();
-  await screen.findByText('No melodies yet');
   dependencies.fileSource.queuePickedFile({
     ...createMemoryFile('hymn.mid', bytes),
     ...fileOverrides,

@@ -1,4 +1,4 @@
-import { configure, render, screen } from '@testing-library/react-native';
+import { act, configure, render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import { createRecordingPlayer } from '../../dev/recordingPlayer';
 import { createMemoryExporter } from '../fakes/exporter';
@@ -9,7 +9,7 @@ import { createInlineSolver } from '../fakes/solver';
 // A first render loads React Native's components lazily, which outlasts the default timeout.
 configure({ asyncUtilTimeout: 30000 });
 
-/** Renders the app on fakes, waits for its tabs and returns the dependencies. */
+/** Renders the app on fakes, waits for its projects to load and returns the dependencies. */
 export async function renderApp(overrides) {
   const dependencies = {
     fileStore: createMemoryFileStore(),
@@ -22,5 +22,6 @@ export async function renderApp(overrides) {
   };
   render(<App dependencies={dependencies} />);
   await screen.findByRole('tab', { name: 'Projects' });
+  await act(async () => {});
   return dependencies;
 }

@@ -42,7 +42,7 @@ export function Menu({ label, anchorRef, items, columnCount = 1, onClose }) {
   const [anchor, setAnchor] = useState({ x: 0, y: 0, width: 0, height: 0 });
 
   useLayoutEffect(() => {
-    anchorRef.current?.measure((_x, _y, width, height, x, y) =>
+    anchorRef.current?.measureInWindow((x, y, width, height) =>
       setAnchor({ x, y, width, height }),
     );
   }, [anchorRef, windowSize]);

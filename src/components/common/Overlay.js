@@ -3,24 +3,25 @@ import { useEffect, useId, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { createRequiredContext } from '../../context/createRequiredContext';
 
-const [OverlayCountContext, useOverlayCountSetter] =
+/** Holds `[overlayIds, setOverlayIds]`, with the topmost overlay last. */
+const [OverlayStackContext, useOverlayStack] =
   createRequiredContext('OverlayHost');
 
-/** Draws every `Overlay` above `children`, and hides `children` from screen readers meanwhile. */
+/** Draws every `Overlay` above `children`. Screen readers reach only the topmost layer. */
 export function OverlayHost({ children }) {
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [overlayIds, setOverlayIds] = useState([]);
   return (
-    <OverlayCountContext value={setOverlayCount}>
+    <OverlayStackContext value={[overlayIds, setOverlayIds]}>
       <PortalProvider>
         <View
           collapsable={false}
-          aria-hidden={overlayCount > 0}
+          aria-hidden={overlayIds.length > 0}
           style={styles.content}
         >
           {children}
         </View>
       </PortalProvider>
-    </OverlayCountContext>
+    </OverlayStackContext>
   );
 }
 
@@ -30,20 +31,22 @@ export function OverlayHost({ children }) {
  */
 export function Overlay({ label, children }) {
   const id = useId();
-  const setOverlayCount = useOverlayCountSetter();
+  const [overlayIds, setOverlayIds] = useOverlayStack();
+  const isTopmost = overlayIds.at(-1) === id;
 
   useEffect(() => {
     Keyboard.dismiss();
-    setOverlayCount(count => count + 1);
-    return () => setOverlayCount(count => count - 1);
-  }, [setOverlayCount]);
+    setOverlayIds(ids => [...ids, id]);
+    return () => setOverlayIds(ids => ids.filter(otherId => otherId !== id));
+  }, [id, setOverlayIds]);
 
   return (
     <Portal>
       <View
         key={id}
         role="dialog"
-        aria-modal
+        aria-modal={isTopmost}
+        aria-hidden={!isTopmost}
         aria-label={label}
         style={styles.layer}
       >

@@ -8,7 +8,8 @@ const THUMB_INSET = 3;
 
 /**
  * One choice among `options` (`{ value, label }[]`). `label` is the group's accessible name.
- * `isOnScreen` darkens the track for use outside a card.
+ * `isOnScreen` darkens the track for use outside a card. `isStretched` drops the labels' padding,
+ * for a control whose parent sets its width.
  */
 export function SegmentedControl({
   label,
@@ -16,6 +17,7 @@ export function SegmentedControl({
   value,
   onChange,
   isOnScreen = false,
+  isStretched = false,
   style,
 }) {
   const styles = useStyles(buildStyles);
@@ -35,7 +37,13 @@ export function SegmentedControl({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            <View
+              style={[
+                styles.thumb,
+                !isStretched && styles.paddedThumb,
+                isSelected && styles.selectedThumb,
+              ]}
+            >
               <ThemedText
                 variant="label"
                 color={isSelected ? 'text' : 'secondaryText'}
@@ -71,8 +79,8 @@ function buildStyles(palette) {
       borderRadius: RADII.control - THUMB_INSET,
       flexGrow: 1,
       justifyContent: 'center',
-      paddingHorizontal: 10,
     },
+    paddedThumb: { paddingHorizontal: 10 },
     selectedThumb: {
       backgroundColor: palette.controlSelected,
       boxShadow: palette.raisedShadow,

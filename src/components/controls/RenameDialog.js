@@ -1,7 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { usePalette } from '../../context/AppearanceContext';
 import { useStyles } from '../../hooks/useStyles';
 import { MAX_TITLE_LENGTH } from '../../project/projectLimits';
 import { countCharacters, normalizeTitle } from '../../project/title';
@@ -21,7 +20,6 @@ export function RenameDialog(props) {
 }
 
 function RenameForm({ title, onRename, onClose }) {
-  const palette = usePalette();
   const styles = useStyles(buildStyles);
   const [text, setText] = useState(title);
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -55,7 +53,6 @@ function RenameForm({ title, onRename, onClose }) {
         disableFullscreenUI
         enterKeyHint="done"
         submitBehavior="submit"
-        keyboardAppearance={palette.isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={text}
         onChangeText={setText}

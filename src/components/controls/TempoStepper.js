@@ -93,6 +93,7 @@ function buildStyles(palette) {
       backgroundColor: palette.control,
       borderRadius: RADII.control,
       flexDirection: 'row',
+      justifyContent: 'space-between',
     },
     value: {
       alignItems: 'center',

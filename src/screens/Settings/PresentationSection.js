@@ -3,14 +3,15 @@ import Piano from 'lucide-react-native/icons/piano';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { PageSection } from '../../components/PageSection';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { SOUND_LABELS } from '../../constants/soundLabels';
 import { useSettings } from '../../context/SettingsContext';
 import { useSoundPreview } from '../../hooks/useSoundPreview';
 import { SettingRow } from './SettingRow';
 
-const SOUND_OPTIONS = [
-  { value: 'piano', label: 'Piano' },
-  { value: 'organ', label: 'Organ' },
-];
+const SOUND_OPTIONS = Object.entries(SOUND_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
 const NOTATION_VALUE_OPTIONS = [
   { value: 'whole', label: 'Whole' },
   { value: 'half', label: 'Half' },

@@ -25,5 +25,10 @@ export function DialPair({ model }) {
 }
 
 const styles = StyleSheet.create({
-  pair: { alignItems: 'center', flexDirection: 'row', flexGrow: 1 },
+  pair: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexGrow: 1,
+    paddingTop: 4,
+  },
 });

@@ -55,7 +55,6 @@ export function NoteField({ entry, label, placeholder }) {
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
         textBreakStrategy="simple"
-        keyboardAppearance={palette.isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={text}
         selection={entry.selection}

@@ -75,13 +75,13 @@ function buildStyles(palette) {
     counter: {
       backgroundColor: palette.counterFill,
       borderColor: palette.counterOutline,
-      borderWidth: 1.5,
+      borderWidth: 2,
     },
     suggestion: {
       backgroundColor: palette.card,
       borderColor: palette.success,
       borderStyle: 'dashed',
-      borderWidth: 1.5,
+      borderWidth: 2,
     },
     pin: {
       alignItems: 'center',

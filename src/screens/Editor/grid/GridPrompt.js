@@ -10,8 +10,8 @@ export function GridPrompt() {
       <Card style={styles.card}>
         <ListRow
           icon={Pointer}
-          title="Tap or drag to draw a melody"
-          description="Or type note names. Two fingers scroll."
+          title="Tap or drag to draw"
+          description="Use two fingers to scroll."
         />
       </Card>
     </View>
@@ -27,5 +27,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
     position: 'absolute',
   },
-  card: { maxWidth: 330, paddingVertical: 4, width: '100%' },
+  card: { maxWidth: 256, paddingVertical: 4, width: '100%' },
 });

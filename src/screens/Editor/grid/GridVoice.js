@@ -39,7 +39,10 @@ export const GridVoice = memo(function GridVoice({
   const transition = useReducedMotion() ? null : POSITION_TRANSITION;
   const getY = note => getRowTop(note.step, rowHeight);
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, getDimStyle(isDimmed)]}>
+    <Animated.View
+      aria-disabled={isDimmed}
+      style={[StyleSheet.absoluteFill, getDimStyle(isDimmed)]}
+    >
       {notes.map(
         (note, index) =>
           note &&

@@ -9,8 +9,10 @@ import { GridColumns } from './GridColumns';
 import { GridNotes } from './GridNotes';
 import { GridPrompt } from './GridPrompt';
 import { GridRows } from './GridRows';
+import { ScrollIndicator } from './ScrollIndicator';
 import { SlotRuler } from './SlotRuler';
 import { StrokeLabel } from './StrokeLabel';
+import { getGridFrame } from './gridFraming';
 import { useDrawGesture } from './useDrawGesture';
 import { useGridRows } from './useGridRows';
 import { useNoteInput } from './useNoteInput';
@@ -42,10 +44,17 @@ export const PitchGrid = memo(function PitchGrid({
       ? spellLine(score, pinnedPitches)
       : voices.counterNotes;
 
+  const suggestedNotes = suggestions.map(suggestion => suggestion.note);
+  const practiceNotes = isPractice ? counterNotes : [];
   const rows = useGridRows({
     score,
-    notes: [...melodyNotes, ...counterNotes],
-    focusNotes: suggestions.map(suggestion => suggestion.note),
+    notes: [...melodyNotes, ...counterNotes, ...suggestedNotes],
+    frame: getGridFrame({
+      score,
+      melodyNotes,
+      counterNotes,
+      priorityNotes: suggestions.length > 0 ? suggestedNotes : practiceNotes,
+    }),
     viewportHeight: viewport.height,
     isScrollLocked: isScrollLocked && suggestions.length === 0,
   });
@@ -102,6 +111,8 @@ export const PitchGrid = memo(function PitchGrid({
               onAction={input.adjustColumn}
             />
             <GridNotes
+              // A new row height moves every note, which must not glide.
+              key={rows.rowHeight}
               melodyNotes={melodyNotes}
               counterNotes={counterNotes}
               pinnedPitches={pinnedPitches}
@@ -112,9 +123,10 @@ export const PitchGrid = memo(function PitchGrid({
               scrollX={xAxis.offset}
               scrollY={yAxis.offset}
             />
+            <ScrollIndicator columns={columns} scrollX={xAxis.offset} />
+            {!melodyNotes.some(Boolean) && <GridPrompt />}
           </View>
         </GestureDetector>
-        {!melodyNotes.some(Boolean) && <GridPrompt />}
       </View>
       {strokeTip && (
         <StrokeLabel

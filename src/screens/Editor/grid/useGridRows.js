@@ -2,23 +2,15 @@ import { useLayoutEffect, useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStableCallback } from '../../../hooks/useStableCallback';
-import { createKey, getMiddleFinal } from '../../../music/key';
+import { createKey } from '../../../music/key';
 import {
   getRowHeight,
   getRowRange,
   getRowTop,
   getStepAt,
-  getStepRange,
 } from './gridGeometry';
+import { getFramedOffset } from './gridFraming';
 import { useScrollAxis } from './useScrollAxis';
-
-/** The steps that an empty grid shows: the final in the middle octave, with room for the counter-line. */
-function getDefaultSteps(score) {
-  const { step } = getMiddleFinal(createKey(score));
-  return score.position === 'above'
-    ? [step - 1, step + 8]
-    : [step - 5, step + 4];
-}
 
 /** The row range for `steps`. While `isLocked` it only grows, so that no row moves under a finger. */
 function useRowRange(key, steps, isLocked) {
@@ -63,26 +55,17 @@ function useVisibleRange(scrollY, viewportHeight, rowHeight) {
 }
 
 /**
- * The vertical measures and scrolling of the grid. It centers on `focusNotes`, or else on `notes`,
- * when the viewport is measured, and when they move out of view unless `isScrollLocked`.
+ * The vertical measures and scrolling of the grid. It scrolls to `frame` (see `getGridFrame`) when
+ * the viewport is measured, and when the frame moves out of view unless `isScrollLocked`.
  */
 export function useGridRows({
   score,
   notes,
-  focusNotes,
+  frame,
   viewportHeight,
   isScrollLocked,
 }) {
-  const focusSteps = focusNotes.map(note => note.step);
-  const steps = [
-    ...notes.filter(Boolean).map(note => note.step),
-    ...focusSteps,
-  ];
-  const musicRange = getStepRange(
-    [focusSteps, steps, getDefaultSteps(score)].find(
-      candidate => candidate.length > 0,
-    ),
-  );
+  const steps = notes.filter(Boolean).map(note => note.step);
   const { lowStep, highStep } = useRowRange(
     createKey(score),
     steps,
@@ -96,29 +79,29 @@ export function useGridRows({
   });
   const visibleRange = useVisibleRange(yAxis.offset, viewportHeight, rowHeight);
 
-  const musicTop = getRowTop(musicRange.highStep, rowHeight);
-  const musicBottom = getRowTop(musicRange.lowStep - 1, rowHeight);
-  const centeredOffset = Math.round(
-    (musicTop + musicBottom - viewportHeight) / 2,
-  );
-  const centerMusic = useStableCallback(() => yAxis.jumpTo(centeredOffset));
-  const revealMusic = useStableCallback(() => {
+  const frameTop = getRowTop(frame.fullRange.highStep, rowHeight);
+  const frameBottom = getRowTop(frame.fullRange.lowStep - 1, rowHeight);
+  const framedOffset = getFramedOffset(frame, viewportHeight, rowHeight);
+  const jumpToFrame = useStableCallback(() => yAxis.jumpTo(framedOffset));
+  const revealFrame = useStableCallback(() => {
     const offset = yAxis.offset.get();
     if (
       !isScrollLocked &&
-      (musicTop < offset || musicBottom > offset + viewportHeight)
+      (frameTop < offset || frameBottom > offset + viewportHeight)
     ) {
-      yAxis.animateTo(centeredOffset);
+      yAxis.animateTo(framedOffset);
     }
   });
 
-  useLayoutEffect(() => {
-    revealMusic();
-  }, [musicTop, musicBottom, viewportHeight, isScrollLocked, revealMusic]);
   const isMeasured = viewportHeight > 0;
-  useLayoutEffect(() => {
-    centerMusic();
-  }, [isMeasured, rowHeight, centerMusic]);
+  useLayoutEffect(revealFrame, [
+    frameTop,
+    frameBottom,
+    framedOffset,
+    isScrollLocked,
+    revealFrame,
+  ]);
+  useLayoutEffect(jumpToFrame, [isMeasured, rowHeight, jumpToFrame]);
 
   return { lowStep, highStep, rowHeight, viewportHeight, visibleRange, yAxis };
 }

@@ -29,6 +29,6 @@ export function CardRow({ model }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, height: '29%', minHeight: 240 },
+  row: { flexDirection: 'row', gap: 12, height: '26%', minHeight: 240 },
   half: { flex: 1 },
 });

@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
   panel: { gap: 8, width: 336 },
   tallPanel: { gap: 12 },
   compactCard: { padding: 8 },
-  optionCard: { flexBasis: 290, flexGrow: 1, flexShrink: 1 },
+  optionCard: { flexBasis: 280, flexGrow: 1, flexShrink: 1 },
   dialCard: { flexGrow: 2 },
 });

@@ -7,7 +7,10 @@ import { describeFailure } from '../../../explain/describeFailure';
 /** The reason chip and the line beneath it. It is a calm prompt while the melody is unfinished. */
 export function FailureReason({ editor, isCompact = false }) {
   const { solution, isEndingUnfinished } = editor;
-  const { reason, detail } = describeFailure(solution.project, solution);
+  const { reason, summary, elaboration } = describeFailure(
+    solution.project,
+    solution,
+  );
   const tone =
     solution.status === 'tooShort' || isEndingUnfinished ? 'accent' : 'error';
   return (
@@ -22,7 +25,7 @@ export function FailureReason({ editor, isCompact = false }) {
         numberOfLines={isCompact ? 1 : undefined}
         style={styles.detail}
       >
-        {detail}
+        {isCompact ? summary : `${summary} ${elaboration}`}
       </ThemedText>
     </View>
   );

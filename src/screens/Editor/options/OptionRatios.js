@@ -47,7 +47,7 @@ export const OptionRatios = memo(function OptionRatios({ project, pitches }) {
 });
 
 const styles = StyleSheet.create({
-  ratios: { gap: 8 },
+  ratios: { flexGrow: 1, gap: 4, justifyContent: 'space-evenly' },
   row: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   label: { minWidth: '45%' },
   bar: { flex: 1 },

@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     paddingRight: 2,
   },
   content: { paddingBottom: 12, paddingHorizontal: 16 },
-  footer: { flexDirection: 'row', gap: 8, padding: 16, paddingTop: 8 },
+  footer: { flexDirection: 'row', gap: 8, padding: 16, paddingTop: 12 },
 });

@@ -10,6 +10,7 @@ const SOLO_OPTIONS = [
 export function SoloControl({ playback, style }) {
   return (
     <SegmentedControl
+      isStretched
       label="Voices to play"
       options={SOLO_OPTIONS}
       value={playback.solo}

@@ -1,6 +1,5 @@
+import { SOUND_LABELS } from '../../../constants/soundLabels';
 import { formatCount } from '../../../music/formatCount';
-
-const SOUND_LABELS = { piano: 'Piano', organ: 'Organ' };
 
 /**
  * The two lines of the transport's status.
