@@ -1,21 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import {
   FUX_MELODY,
   getButton,
   openApp,
   openMelody,
 } from './support/appActions';
+import { downloadFile } from './support/downloadFile';
 import { expect, test } from './support/fixtures';
-
-async function downloadFile(page, buttonName) {
-  const downloadEvent = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
-  const download = await downloadEvent;
-  return {
-    name: download.suggestedFilename(),
-    buffer: await readFile(await download.path()),
-  };
-}
 
 async function importFile(page, file) {
   await openApp(page);

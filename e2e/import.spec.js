@@ -1,6 +1,4 @@
-import { readFile } from 'node:fs/promises';
 import { strToU8 } from 'fflate';
-import { parseMidi } from 'midi-file';
 import { buildNamedMidi } from '../test/support/buildMidi';
 import {
   buildLineXml,
@@ -9,6 +7,7 @@ import {
   buildScoreXml,
 } from '../test/support/buildMusicXml';
 import { FUX_MELODY, getButton, openMelody } from './support/appActions';
+import { downloadFile, readMidiTrackPitches } from './support/downloadFile';
 import { expect, test } from './support/fixtures';
 import { dropFile, openImport } from './support/importActions';
 
@@ -37,17 +36,12 @@ test('an imported part comes back unchanged in the exported download', async ({
   await getButton(page, 'Confirm').click();
 
   await getButton(page, 'Export').click();
-  const downloadPromise = page.waitForEvent('download');
-  await getButton(page, /^MIDI/).click();
-  const download = await downloadPromise;
+  const { name, buffer } = await downloadFile(page, /^MIDI/);
 
-  const { tracks } = parseMidi(await readFile(await download.path()));
-  const pitches = tracks
-    .find(track => track.some(event => event.text === 'Melody'))
-    .filter(event => event.type === 'noteOn')
-    .map(event => event.noteNumber);
-  expect(download.suggestedFilename()).toBe('Evening hymn.mid');
-  expect(pitches).toEqual([62, 65, 64, 62, 61, 62]);
+  expect(name).toBe('Evening hymn.mid');
+  expect(readMidiTrackPitches(buffer, 'Melody')).toEqual([
+    62, 65, 64, 62, 61, 62,
+  ]);
 });
 
 test('each key change snaps from the original pitches', async ({ page }) => {

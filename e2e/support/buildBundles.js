@@ -1,6 +1,7 @@
 const BUNDLE_PATHS = [
   '/dev/index.bundle?platform=web&dev=true&minify=false',
   '/dev/solverWorker.bundle?platform=web&dev=false&minify=false',
+  '/dev/offlineAudio.bundle?platform=web&dev=false&minify=false',
 ];
 
 /** Requests the preview's bundles, so that a cold build does not count toward a test's timeout. */

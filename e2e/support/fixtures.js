@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 /** Warnings that libraries cause in react-native-web, and never on a device. */
 const LIBRARY_WARNINGS = [
+  /BackHandler is not supported on web/,
   /props\.pointerEvents is deprecated/,
   /"shadow\*" style props are deprecated/,
   /`useNativeDriver` is not supported/,
