@@ -20,15 +20,19 @@ async function findSeriousViolations(page) {
 /**
  * Declares one state of the app. `reachState(page)` starts from a blank page. The state is saved as
  * artifacts/screenshots/<name>.<viewport>-<scheme>.png and scanned for accessibility faults.
- * Run a subset with `npm run screenshots -- --grep <name> --project phone-dark`.
+ * Run a subset with `npm run screenshots -- --grep <name> --project phone`.
  */
 export function defineScreen(name, reachState) {
   test(name, async ({ page }, testInfo) => {
     await reachState(page);
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, `${name}.${testInfo.project.name}.png`),
-    });
-    expect(await findSeriousViolations(page)).toEqual([]);
+    const violations = [];
+    for (const colorScheme of ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      const fileName = `${name}.${testInfo.project.name}-${colorScheme}.png`;
+      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+      violations.push(...(await findSeriousViolations(page)));
+    }
+    expect(violations).toEqual([]);
   });
 }

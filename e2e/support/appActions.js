@@ -15,6 +15,8 @@ export async function openApp(page) {
 
 /** Waits until the Editor shows the result for its current melody. */
 export async function waitUntilSolved(page) {
+  // The Editor shows an edit, and its busy state, up to one frame later.
+  await page.evaluate(() => new Promise(resolve => setTimeout(resolve, 20)));
   await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
 }
 

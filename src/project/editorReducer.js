@@ -10,6 +10,7 @@ import { resolveSelection } from './selection';
  * @property {object | null} solution The last solver result, with the `solveKey` and `project` that
  *   it answers, and the `selectedOption`.
  * @property {object | null} lastEdit The last action that changed the project, undo and redo included.
+ * @property {boolean} hasSolveFailed Whether the solver rejected the current project.
  */
 
 /** Changing one of these selects rank 1, if it alters the options. */
@@ -45,7 +46,13 @@ export function createEditorState(project) {
     }),
     solution: null,
     lastEdit: null,
+    hasSolveFailed: false,
   };
+}
+
+/** Whether `solution` is missing or belongs to an earlier edit. */
+export function isAwaitingResult({ history, solution }) {
+  return solution?.solveKey !== getSolveKey(history.present.project);
 }
 
 function updatePresent(state, projectFields, revisionFields) {
@@ -63,7 +70,7 @@ function updatePresent(state, projectFields, revisionFields) {
 /** Brings the project's `solveStatus` and `selectedOptionKey` in line with the solution. */
 function reconcileSolution(state) {
   const { project } = state.history.present;
-  if (state.solution?.solveKey !== getSolveKey(project)) {
+  if (isAwaitingResult(state)) {
     return updatePresent(state, { solveStatus: 'solving' });
   }
   const { options, selectedOptionKey } = resolveSelection(
@@ -99,6 +106,13 @@ function receiveResult(state, { solveKey, result }) {
   );
 }
 
+function receiveFailure(state, { solveKey }) {
+  const isCurrent =
+    isAwaitingResult(state) &&
+    solveKey === getSolveKey(state.history.present.project);
+  return isCurrent ? { ...state, hasSolveFailed: true } : state;
+}
+
 function recordEdit(history, edit) {
   const { present } = history;
   const revision = applyEdit(present, edit);
@@ -118,16 +132,20 @@ function commitHistory(state, history, edit) {
   if (history === state.history) {
     return state;
   }
+  const hasSolveFailed =
+    state.hasSolveFailed &&
+    getSolveKey(history.present.project) ===
+      getSolveKey(state.history.present.project);
   return reconcileSolution(
     updatePresent(
-      { ...state, history, lastEdit: edit },
+      { ...state, history, lastEdit: edit, hasSolveFailed },
       { updatedAt: edit.timestamp },
     ),
   );
 }
 
 /**
- * Handles `receiveResult`, `undo`, `redo` and the edits of `applyEdit`. All but the first carry an
+ * Handles the solver's outcomes, `undo`, `redo` and the edits of `applyEdit`. The last three carry an
  * ISO `timestamp`, and an edit may carry a `groupId` that merges a gesture into one undo step.
  * @param {EditorState} state
  */
@@ -135,6 +153,10 @@ export function reduceEditorState(state, action) {
   switch (action.type) {
     case 'receiveResult':
       return receiveResult(state, action);
+    case 'receiveFailure':
+      return receiveFailure(state, action);
+    case 'clearFailure':
+      return state.hasSolveFailed ? { ...state, hasSolveFailed: false } : state;
     case 'undo':
       return commitHistory(state, undoState(state.history), action);
     case 'redo':

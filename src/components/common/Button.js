@@ -4,9 +4,12 @@ import { RADII, TOUCH_SIZE } from '../../theme/metrics';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 import { getButtonVariant } from './buttonVariants';
+import { memoizeControl } from './memoizeControl';
 
 /** A labelled button with an optional Lucide `icon`. See `getButtonVariant` for `variant`. */
-export function Button({
+export const Button = memoizeControl(ButtonContent, 'onPress');
+
+function ButtonContent({
   label,
   icon: Icon,
   variant = 'neutral',

@@ -3,9 +3,12 @@ import { usePalette } from '../../context/AppearanceContext';
 import { RADII, TOUCH_SIZE } from '../../theme/metrics';
 import { Touchable } from './Touchable';
 import { getButtonVariant } from './buttonVariants';
+import { memoizeControl } from './memoizeControl';
 
 /** A square button that shows a Lucide `icon`. `label` is its accessible name. */
-export function IconButton({
+export const IconButton = memoizeControl(IconButtonContent, 'onPress');
+
+function IconButtonContent({
   label,
   icon: Icon,
   variant = 'neutral',

@@ -3,6 +3,7 @@ import { useStyles } from '../../hooks/useStyles';
 import { RADII, TOUCH_SIZE } from '../../theme/metrics';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
+import { memoizeControl } from './memoizeControl';
 
 const THUMB_INSET = 3;
 
@@ -11,7 +12,12 @@ const THUMB_INSET = 3;
  * `isOnScreen` darkens the track for use outside a card. `isStretched` drops the labels' padding,
  * for a control whose parent sets its width.
  */
-export function SegmentedControl({
+export const SegmentedControl = memoizeControl(
+  SegmentedControlContent,
+  'onChange',
+);
+
+function SegmentedControlContent({
   label,
   options,
   value,

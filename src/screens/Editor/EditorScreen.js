@@ -11,6 +11,7 @@ import { useProjectActions } from '../../context/ProjectsContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { createProject } from '../../project/createProject';
+import { TypeEntryProvider } from './entry/TypeEntryContext';
 import { EditorHeader } from './header/EditorHeader';
 import { CardRow } from './layout/CardRow';
 import { BottomBar, SideBar } from './layout/ControlBars';
@@ -82,21 +83,23 @@ function Editor({ projectId, onBack }) {
           style={[styles.fill, { gap, padding: gap }]}
         >
           <View style={[styles.mainRow, { gap }]}>
-            <Workspace
-              model={model}
-              layout={layout}
-              selectedPane={selectedPane}
-            />
-            {arrangement === 'sidePanel' && (
-              <SidePanel
+            <TypeEntryProvider model={model}>
+              <Workspace
                 model={model}
                 layout={layout}
-                isKeyboardUp={isKeyboardUp}
+                selectedPane={selectedPane}
               />
-            )}
-            {arrangement === 'sideBar' && (
-              <SideBar model={model} isKeyboardUp={isKeyboardUp} />
-            )}
+              {arrangement === 'sidePanel' && (
+                <SidePanel
+                  model={model}
+                  layout={layout}
+                  isKeyboardUp={isKeyboardUp}
+                />
+              )}
+              {arrangement === 'sideBar' && (
+                <SideBar model={model} isKeyboardUp={isKeyboardUp} />
+              )}
+            </TypeEntryProvider>
           </View>
           {arrangement === 'cardRow' && !isKeyboardUp && (
             <CardRow model={model} />

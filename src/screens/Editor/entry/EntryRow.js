@@ -14,6 +14,7 @@ import {
 import { MAX_SLOT_COUNT } from '../../../music/limits';
 import { formatLineText } from '../../../music/lineText';
 import { NoteField } from './NoteField';
+import { useTypeEntry } from './TypeEntryContext';
 import { keepFieldFocus } from './keepFieldFocus';
 
 const EXAMPLE_STEP_OFFSETS = [0, 2, 1, 0];
@@ -26,10 +27,11 @@ function formatExampleMelody(key) {
 }
 
 /** The note field with its error and, in Compose, the buttons that add and delete the last slot. */
-export function EntryRow({ model: { editor, entry, practice }, isNarrow }) {
+export function EntryRow({ model: { editor, practice }, isNarrow }) {
   const isPractice = practice !== null;
+  const entry = useTypeEntry();
   const { error } = entry;
-  const hasSlotButtons = !isPractice && !(isNarrow && entry.isFocused);
+  const hasSlotButtons = !isPractice && !(isNarrow && entry.isTyping);
   return (
     <View style={styles.container}>
       <View style={styles.row}>

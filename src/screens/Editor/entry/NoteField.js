@@ -17,8 +17,8 @@ const MAX_LINE_COUNT = 6;
 export function NoteField({ entry, label, placeholder }) {
   const palette = usePalette();
   const styles = useStyles(buildStyles);
-  const { inputRef, text, error, isFocused, setIsFocused } = entry;
-  const isCollapsed = !isFocused && !error && text !== '';
+  const { inputRef, text, error, isTyping, setIsTyping } = entry;
+  const isCollapsed = !isTyping && !error && text !== '';
 
   // Android keeps the focus when Back hides the keyboard, and an unmounted input reports no blur.
   useEffect(() => {
@@ -29,15 +29,15 @@ export function NoteField({ entry, label, placeholder }) {
     });
     return () => {
       subscription.remove();
-      setIsFocused(false);
+      setIsTyping(false);
     };
-  }, [inputRef, setIsFocused]);
+  }, [inputRef, setIsTyping]);
 
   return (
     <View
       style={[
         styles.field,
-        isFocused && styles.focusedField,
+        isTyping && styles.focusedField,
         error && styles.invalidField,
       ]}
     >
@@ -60,8 +60,8 @@ export function NoteField({ entry, label, placeholder }) {
         selection={entry.selection}
         onChangeText={entry.changeText}
         onSelectionChange={entry.handleSelectionChange}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => setIsTyping(true)}
+        onBlur={() => setIsTyping(false)}
         style={[styles.textBox, styles.input]}
       />
       <View

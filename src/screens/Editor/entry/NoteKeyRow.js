@@ -11,13 +11,27 @@ import {
 } from '../../../music/key';
 import { formatNoteName } from '../../../music/note';
 import { getRowRange, listSteps } from '../grid/gridGeometry';
+import { useTypeEntry } from './TypeEntryContext';
 import { keepFieldFocus } from './keepFieldFocus';
 
 const KEY_WIDTH = 44;
 const KEY_GAP = 4;
 
 /** A scrolling row of the key's notes, above the soft keyboard. One tap types a whole note name. */
-export const NoteKeyRow = memo(function NoteKeyRow({
+export function NoteKeyRow({ model: { editor, playback } }) {
+  const { inputRef, insertAtCursor } = useTypeEntry();
+  return (
+    <NoteKeys
+      tonic={editor.project.tonic}
+      mode={editor.project.mode}
+      inputRef={inputRef}
+      insertAtCursor={insertAtCursor}
+      previewPitch={playback.previewPitch}
+    />
+  );
+}
+
+const NoteKeys = memo(function NoteKeys({
   tonic,
   mode,
   inputRef,

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../../context/AppearanceContext';
 import { usePlayheadIndex } from '../../../hooks/usePlayheadIndex';
@@ -11,7 +12,7 @@ const UNDERLINE_HEIGHT = 3;
  * The tinted columns behind the grid or the notation: `highlight` (`{ tone, slotIndexes }`) and the
  * playhead. `hasRuler` underlines their column numbers.
  */
-export function ColumnBands({
+export const ColumnBands = memo(function ColumnBands({
   highlight,
   playhead,
   columns,
@@ -43,7 +44,7 @@ export function ColumnBands({
       </ScrolledLayer>
     </View>
   );
-}
+});
 
 function Band({ slotIndex, tone, width, hasRuler, testID }) {
   const palette = usePalette();

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStyles } from '../../../hooks/useStyles';
 import { RADII } from '../../../theme/metrics';
 
 /** Shows which part of the melody is in view, when some columns are not. */
-export function ScrollIndicator({
+export const ScrollIndicator = memo(function ScrollIndicator({
   columns: { viewportWidth, contentWidth },
   scrollX,
 }) {
@@ -25,7 +26,7 @@ export function ScrollIndicator({
       ]}
     />
   );
-}
+});
 
 function buildStyles(palette) {
   return StyleSheet.create({

@@ -3,6 +3,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Card } from '../../../components/common/Card';
 import { useStyles } from '../../../hooks/useStyles';
 import { EntryRow } from '../entry/EntryRow';
+import { useTypeEntry } from '../entry/TypeEntryContext';
 import { OptionBar } from '../options/OptionBar';
 import { OptionRatios } from '../options/OptionRatios';
 import { PracticeBar } from '../practice/PracticeBar';
@@ -40,11 +41,12 @@ export function BottomBar({ model, hasResult }) {
 /** The field, option bar and transport beside the workspace, which gives a phone on its side the most rows. */
 export function SideBar({ model, isKeyboardUp }) {
   const styles = useStyles(buildStyles);
-  const { editor, practice, entry } = model;
+  const { editor, practice } = model;
+  const entry = useTypeEntry();
   const hasRatios =
     !practice &&
     editor.displayStatus === 'solved' &&
-    !entry.isFocused &&
+    !entry.isTyping &&
     !entry.error;
   return (
     <View style={styles.sideBar}>

@@ -8,7 +8,7 @@ import { PitchGrid } from '../grid/PitchGrid';
 const NO_SUGGESTIONS = [];
 
 /** The grid with its highlighted columns and its column menu. */
-export function GridPane({ model, columns, xAxis, isCounterDimmed }) {
+export function GridPane({ model, columns, xAxis }) {
   const { editor, practice, voices, findings, playback } = model;
   const [menuTarget, setMenuTarget] = useState(null);
   const [pinSlotIndex, setPinSlotIndex] = useState(null);
@@ -28,7 +28,7 @@ export function GridPane({ model, columns, xAxis, isCounterDimmed }) {
         columns={columns}
         xAxis={xAxis}
         isPractice={practice !== null}
-        isCounterDimmed={isCounterDimmed}
+        isCounterDimmed={editor.isSolving && !practice}
         isScrollLocked={editor.lastEdit?.source === 'grid'}
         dispatchEdit={editor.dispatchEdit}
         previewPitch={playback.previewPitch}

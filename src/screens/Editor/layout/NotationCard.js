@@ -8,15 +8,8 @@ import { ColumnBands } from '../grid/ColumnBands';
 import { useScrollGesture } from '../grid/useScrollGesture';
 
 /** The notation preview, at most `maxScoreHeight` high and centered in its card. A drag scrolls it. */
-export function NotationCard({
-  model,
-  columns,
-  xAxis,
-  maxScoreHeight,
-  isCounterDimmed,
-  style,
-}) {
-  const { voices, findings, playback } = model;
+export function NotationCard({ model, columns, xAxis, maxScoreHeight, style }) {
+  const { editor, practice, voices, findings, playback } = model;
   const { notationValue } = useSettings().settings;
   const [size, handleLayout] = useMeasuredSize();
   const scrollGesture = useScrollGesture({ xAxis });
@@ -40,7 +33,7 @@ export function NotationCard({
               gutterWidth={columns.gutterWidth}
               columnWidth={columns.columnWidth}
               scrollX={xAxis.offset}
-              isCounterDimmed={isCounterDimmed}
+              isCounterDimmed={editor.displayStatus === 'solving' && !practice}
             />
           )}
         </View>

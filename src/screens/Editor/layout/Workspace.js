@@ -27,7 +27,6 @@ function getVisiblePanes({ layout, selectedPane, isTyping, height }) {
 /** The grid, the note field and the notation, and the note keys while the user types. */
 export function Workspace({ model, layout, selectedPane }) {
   const styles = useStyles(buildStyles);
-  const { editor, practice, entry, playback } = model;
   const [size, handleLayout] = useMeasuredSize();
   const { notationHeight } = layout;
   const { columns, xAxis } = useColumnScroll({
@@ -38,7 +37,7 @@ export function Workspace({ model, layout, selectedPane }) {
   const { hasGrid, hasNotation } = getVisiblePanes({
     layout,
     selectedPane,
-    isTyping: entry.isFocused,
+    isTyping: model.isTyping,
     height: size.height,
   });
   const hasField = layout.arrangement !== 'sideBar';
@@ -46,12 +45,11 @@ export function Workspace({ model, layout, selectedPane }) {
     model,
     columns,
     xAxis,
-    isCounterDimmed: editor.isSolving && !practice,
   };
 
   return (
     <View
-      aria-busy={editor.isSolving}
+      aria-busy={model.editor.isSolving}
       onLayout={handleLayout}
       style={[styles.fill, { gap: layout.gap }]}
     >
@@ -69,15 +67,7 @@ export function Workspace({ model, layout, selectedPane }) {
           style={hasGrid ? { height: notationHeight } : styles.fill}
         />
       )}
-      {entry.isFocused && (
-        <NoteKeyRow
-          tonic={editor.project.tonic}
-          mode={editor.project.mode}
-          inputRef={entry.inputRef}
-          insertAtCursor={entry.insertAtCursor}
-          previewPitch={playback.previewPitch}
-        />
-      )}
+      {model.isTyping && <NoteKeyRow model={model} />}
     </View>
   );
 }

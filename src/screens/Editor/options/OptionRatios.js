@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { ThemedText } from '../../../components/common/ThemedText';
@@ -12,36 +12,41 @@ const RATIO_LABELS = {
 };
 
 /** The three shares of a line that its score is made of. */
-export const OptionRatios = memo(function OptionRatios({ project, pitches }) {
-  const { ratios } = analyzeLine(project, pitches);
+export function OptionRatios({ project, pitches }) {
+  const { ratios } = useMemo(
+    () => analyzeLine(project, pitches),
+    [project, pitches],
+  );
   return (
     <View style={styles.ratios}>
       {Object.entries(RATIO_LABELS).map(([ratioName, label]) => (
-        <View key={ratioName} style={styles.row}>
-          <ThemedText
-            aria-hidden
-            variant="caption"
-            color="secondaryText"
-            numberOfLines={1}
-            style={styles.label}
-          >
-            {label}
-          </ThemedText>
-          <ProgressBar
-            label={label}
-            ratio={ratios[ratioName]}
-            color="counterOutline"
-            style={styles.bar}
-          />
-          <ThemedText
-            aria-hidden
-            variant="captionStrong"
-            style={styles.percentage}
-          >
-            {formatPercentage(ratios[ratioName])}
-          </ThemedText>
-        </View>
+        <RatioRow key={ratioName} label={label} ratio={ratios[ratioName]} />
       ))}
+    </View>
+  );
+}
+
+const RatioRow = memo(function RatioRow({ label, ratio }) {
+  return (
+    <View style={styles.row}>
+      <ThemedText
+        aria-hidden
+        variant="caption"
+        color="secondaryText"
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </ThemedText>
+      <ProgressBar
+        label={label}
+        ratio={ratio}
+        color="counterOutline"
+        style={styles.bar}
+      />
+      <ThemedText aria-hidden variant="captionStrong" style={styles.percentage}>
+        {formatPercentage(ratio)}
+      </ThemedText>
     </View>
   );
 });

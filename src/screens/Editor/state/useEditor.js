@@ -1,16 +1,12 @@
-import { useReducer } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useDependencies } from '../../../context/DependenciesContext';
+import { useProjectActions } from '../../../context/ProjectsContext';
 import { showToast } from '../../../context/toast';
-import { useAsyncQuery } from '../../../hooks/useAsyncQuery';
 import { useHasSettled } from '../../../hooks/useHasSettled';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { applyEdit } from '../../../project/applyEdit';
-import {
-  createEditorState,
-  getSolveKey,
-  reduceEditorState,
-} from '../../../project/editorReducer';
-import { useAutosave } from './useAutosave';
+import { getSolveKey, isAwaitingResult } from '../../../project/editorReducer';
+import { createEditorStore } from '../../../services/editorStore';
 
 /** A solve that ends sooner does not show the solving state, which would only flicker. */
 const SOLVING_DISPLAY_DELAY_MS = 250;
@@ -43,23 +39,27 @@ const MELODY_ENTRY_TYPES = ['setMelodyNotes', 'replaceMelody'];
  */
 export function useEditor(initialProject) {
   const { solver } = useDependencies();
-  const [{ history, solution, lastEdit }, dispatch] = useReducer(
-    reduceEditorState,
-    initialProject,
-    createEditorState,
+  const projectStore = useProjectActions();
+  const [store] = useState(() =>
+    createEditorStore(initialProject, { solver, projectStore }),
   );
+  const state = useSyncExternalStore(store.subscribe, store.getState);
+
+  useEffect(() => {
+    store.startSolve();
+    return () => {
+      projectStore.flushProjects();
+    };
+  }, [store, projectStore]);
+
+  const { history, solution, lastEdit } = state;
   const { project } = history.present;
   const solveKey = getSolveKey(project);
-  const pendingSolveKey = solution?.solveKey === solveKey ? null : solveKey;
-  const isSolving = pendingSolveKey !== null;
-
-  const solveQuery = useAsyncQuery(pendingSolveKey, async () => {
-    const result = await solver.solve(project);
-    if (result) {
-      dispatch({ type: 'receiveResult', solveKey, result });
-    }
-  });
-  const isSolveSlow = useHasSettled(pendingSolveKey, SOLVING_DISPLAY_DELAY_MS);
+  const isSolving = isAwaitingResult(state);
+  const isSolveSlow = useHasSettled(
+    isSolving ? solveKey : null,
+    SOLVING_DISPLAY_DELAY_MS,
+  );
   const isEndingOpen =
     solution?.reasonCode === 'invalidMelodyEnding' &&
     MELODY_ENTRY_TYPES.includes(lastEdit?.type);
@@ -67,7 +67,6 @@ export function useEditor(initialProject) {
     isEndingOpen ? lastEdit : null,
     ENTRY_PAUSE_MS,
   );
-  useAutosave(project, { isEdited: lastEdit !== null, isSolving });
 
   const dispatchEdit = useStableCallback(edit => {
     if (
@@ -81,7 +80,7 @@ export function useEditor(initialProject) {
       });
       return;
     }
-    dispatch({ ...edit, timestamp: new Date().toISOString() });
+    store.dispatch({ ...edit, timestamp: new Date().toISOString() });
   });
 
   const selectOption = useStableCallback(option => {
@@ -94,7 +93,7 @@ export function useEditor(initialProject) {
   });
 
   function getDisplayStatus() {
-    if (solveQuery.hasFailed) {
+    if (state.hasSolveFailed) {
       return 'failed';
     }
     return solution === null || isSolveSlow ? 'solving' : solution.status;
@@ -113,6 +112,6 @@ export function useEditor(initialProject) {
     canRedo: history.future.length > 0,
     dispatchEdit,
     selectOption,
-    retrySolve: solveQuery.retry,
+    retrySolve: store.startSolve,
   };
 }

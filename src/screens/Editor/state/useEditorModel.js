@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { usePlayback } from '../../../hooks/usePlayback';
-import { useTypeEntry } from '../entry/useTypeEntry';
 import { getAnnouncement } from '../options/getAnnouncement';
 import { usePractice } from '../practice/usePractice';
 import { useAnnouncement } from './useAnnouncement';
@@ -16,7 +15,8 @@ import { useVoices } from './useVoices';
  * @property {(isPractice: boolean) => void} setIsPractice
  * @property {import('./useVoices').Voices} voices
  * @property {import('../../../hooks/usePlayback').Playback} playback
- * @property {object} entry See `useTypeEntry`.
+ * @property {boolean} isTyping Whether the note field has the focus.
+ * @property {(isTyping: boolean) => void} setIsTyping
  * @property {object} findings See `useFindings`.
  * @property {'explain' | 'browse' | 'dials' | 'fixes' | 'practice' | null} panel
  * @property {(panel: string | null) => void} setPanel
@@ -26,6 +26,7 @@ import { useVoices } from './useVoices';
 export function useEditorModel(initialProject) {
   const editor = useEditor(initialProject);
   const [isPractice, setIsPractice] = useState(false);
+  const [isTyping, setIsTyping] = useState(false);
   const [panel, setPanel] = useState(null);
   const practice = usePractice(editor, isPractice);
   const voices = useVoices(editor.project, getCounterLine(editor, practice));
@@ -34,7 +35,6 @@ export function useEditorModel(initialProject) {
     counterPitches: voices.counterPitches,
     tempoBpm: editor.project.tempoBpm,
   });
-  const entry = useTypeEntry({ editor, voices, isPractice });
   const findings = useFindings({
     editor,
     practice,
@@ -52,7 +52,8 @@ export function useEditorModel(initialProject) {
     setIsPractice,
     voices,
     playback,
-    entry,
+    isTyping,
+    setIsTyping,
     findings,
     panel,
     setPanel,

@@ -10,11 +10,17 @@ import { useTokenInsertion } from './useTokenInsertion';
  * The state of the note field. The field shows the user's own text, the draft, while they type and
  * while that text has an error. Otherwise it shows the melody, or the student's line if `isPractice`.
  */
-export function useTypeEntry({ editor, voices, isPractice }) {
+export function useTypeEntryState({
+  editor,
+  voices,
+  practice,
+  isTyping,
+  setIsTyping,
+}) {
+  const isPractice = practice !== null;
   const { project, lastEdit, dispatchEdit } = editor;
   const inputRef = useRef(null);
   const [draft, setDraft] = useState(null);
-  const [isFocused, setIsFocused] = useState(false);
   const storedText = formatLineText(
     trimTrailingRests(isPractice ? voices.counterNotes : voices.melodyNotes),
   );
@@ -66,10 +72,10 @@ export function useTypeEntry({ editor, voices, isPractice }) {
   ]);
   useEffect(discardDraft, [isPractice, discardDraft]);
   useEffect(() => {
-    if (!isFocused) {
+    if (!isTyping) {
       completeDraft();
     }
-  }, [isFocused, completeDraft]);
+  }, [isTyping, completeDraft]);
 
   const changeText = nextText => applyText(nextText, { isComplete: false });
   const cursor = useTokenInsertion(text, changeText);
@@ -79,10 +85,10 @@ export function useTypeEntry({ editor, voices, isPractice }) {
     inputRef,
     text,
     error: draft?.error ?? null,
-    isFocused,
-    setIsFocused,
+    isTyping,
+    setIsTyping,
     changeText,
     switchKey: ({ tonic, mode }) =>
-      applyText(text, { isComplete: !isFocused, keyFields: { tonic, mode } }),
+      applyText(text, { isComplete: !isTyping, keyFields: { tonic, mode } }),
   };
 }
