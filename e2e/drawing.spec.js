@@ -78,6 +78,16 @@ test.describe('on a melody', () => {
     await expect(getField(page)).toHaveValue(FUX_MELODY.replace('G4', '-'));
   });
 
+  test('two fingers that rest on the grid change nothing', async ({ page }) => {
+    const points = [
+      await getCellPoint(page, 3, 'G4'),
+      await getCellPoint(page, 4, 'G4'),
+    ];
+    await dragFingers(page, points, points, 1);
+    await tapCell(page, 1, 'D4');
+    await expect(getField(page)).toHaveValue(FUX_MELODY.replace('D4', '-'));
+  });
+
   test('a drag that starts on a note does not erase it', async ({ page }) => {
     await drawStroke(page, [1, 'D4'], [2, 'D4']);
     await expect(getField(page)).toHaveValue(FUX_MELODY.replace('F4', 'D4'));

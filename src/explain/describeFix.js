@@ -1,7 +1,7 @@
 import { getMelodyNotes } from '../music/ficta';
 import { formatCount } from '../music/formatCount';
 import { createKey, formatKeyName, formatTonicName } from '../music/key';
-import { getSoundingIndexes } from '../music/line';
+import { getPitches, getSoundingIndexes } from '../music/line';
 import { formatNoteName } from '../music/note';
 import { formatSlots } from './phrases';
 
@@ -68,13 +68,27 @@ function describeChange(project, { fixType, slotIndexes, changes }) {
   }
 }
 
-/** The `{ title, detail }` of a fix that `suggestFixes` found for `project`. */
+/** The melody note that ficta raises after a fix and did not raise before it, if any. */
+function findNewlyRaisedNote(project, { slotIndexes, changes }) {
+  const fixedProject = { ...project, ...changes };
+  const oldPitches = getPitches(getMelodyNotes(project));
+  return getMelodyNotes(fixedProject).find(
+    (note, index) =>
+      note &&
+      !slotIndexes.includes(index) &&
+      !oldPitches.includes(note.pitch) &&
+      note.pitch !== fixedProject.melody[index].pitch,
+  );
+}
+
+/** The `{ title, detail }` of a fix that `suggestFixes` found for `project`, with its side effects. */
 export function describeFix(project, fix) {
   const { title, detail } = describeChange(project, fix);
-  return {
-    title,
-    detail: fix.releasedPinIndexes
-      ? `${detail}. Unpins ${formatSlots(fix.releasedPinIndexes)}`
-      : detail,
-  };
+  const raisedNote = findNewlyRaisedNote(project, fix);
+  const sentences = [
+    detail,
+    raisedNote && `Ficta gives ${formatNoteName(raisedNote)} at the cadence`,
+    fix.releasedPinIndexes && `Unpins ${formatSlots(fix.releasedPinIndexes)}`,
+  ];
+  return { title, detail: sentences.filter(Boolean).join('. ') };
 }

@@ -83,6 +83,7 @@ export function explainLine(project, pitches) {
     findMelodyFault(facts.context) === null;
   return {
     isValid,
+    brokenRuleCount: new Set(violations.map(({ ruleId }) => ruleId)).size,
     score,
     scoreTerms: listScoreTerms(facts),
     satisfiedRules: isValid ? listSatisfiedRules(facts) : [],

@@ -63,21 +63,21 @@ function findUnrecoveredLeaps({ motions }) {
 }
 
 /** The dyads of each stretch in which the counter-line does not change direction. */
-function findSweeps(motions) {
-  const sweeps = [];
+function findMonotonicRuns(motions) {
+  const runs = [];
   for (const { from, to, counterDelta } of motions) {
-    const sweep = sweeps.at(-1);
-    if (sweep?.dyads.at(-1) === from && sweep.direction * counterDelta >= 0) {
-      sweep.dyads.push(to);
+    const run = runs.at(-1);
+    if (run?.dyads.at(-1) === from && run.direction * counterDelta >= 0) {
+      run.dyads.push(to);
     } else if (counterDelta !== 0) {
-      sweeps.push({ direction: counterDelta, dyads: [from, to] });
+      runs.push({ direction: counterDelta, dyads: [from, to] });
     }
   }
-  return sweeps.map(sweep => sweep.dyads);
+  return runs.map(run => run.dyads);
 }
 
 function findOutlinedTritones({ motions }) {
-  return findSweeps(motions).flatMap(dyads => {
+  return findMonotonicRuns(motions).flatMap(dyads => {
     const firstNote = dyads[0].counterNote;
     const lastNote = dyads.at(-1).counterNote;
     if (
@@ -111,7 +111,7 @@ function findSimilarLeaps({ motions }) {
     );
 }
 
-function findAwkwardMelodyIntervals({ context: { melodyNotes } }) {
+function findAugmentedOrDiminishedIntervals({ context: { melodyNotes } }) {
   return melodyNotes.flatMap((note, index) => {
     const nextNote = melodyNotes[index + 1];
     if (
@@ -125,7 +125,7 @@ function findAwkwardMelodyIntervals({ context: { melodyNotes } }) {
     const detail = `${formatNoteName(note)} to ${formatNoteName(nextNote)} in the melody is ${formatInterval(note, nextNote)}, which is hard to sing.`;
     return [
       {
-        styleId: 'awkwardMelodyInterval',
+        styleId: 'augmentedOrDiminishedInterval',
         title: `Awkward melody, ${formatSlots(slotIndexes)}`,
         detail,
         slotIndexes,
@@ -144,7 +144,7 @@ export function findStyleNotes(facts) {
     findUnrecoveredLeaps,
     findOutlinedTritones,
     findSimilarLeaps,
-    findAwkwardMelodyIntervals,
+    findAugmentedOrDiminishedIntervals,
   ]
     .flatMap(findNotes => findNotes(facts))
     .sort((first, second) => first.slotIndexes[0] - second.slotIndexes[0]);

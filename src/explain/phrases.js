@@ -8,7 +8,7 @@ export function capitalizeText(text) {
 }
 
 /** Puts "a" or "an" before an interval's name. */
-export function addArticle(intervalName) {
+function addArticle(intervalName) {
   return `${/^(augmented|octave|11th|18th)/.test(intervalName) ? 'an' : 'a'} ${intervalName}`;
 }
 

@@ -1,7 +1,7 @@
 import { createMotion, isSimilar, isStep } from '../counterpoint/motion';
 import { getFictaNote, isRaisedLeadingPitch } from '../music/ficta';
 import { formatIntervalNumber, getIntervalNumber } from '../music/interval';
-import { formatKeyName, getScaleNote } from '../music/key';
+import { formatKeyName, getScaleDegree, getScaleNote } from '../music/key';
 import { formatNoteName, formatPitchClassName } from '../music/note';
 import { findCounterExtremes, formatDyadSlots } from './lineFacts';
 import {
@@ -19,8 +19,11 @@ function formatCounterMove(from, to) {
   return `${formatNoteName(from.counterNote)} to ${formatNoteName(to.counterNote)}`;
 }
 
-function formatPerfectClass({ intervalClass }) {
-  return intervalClass === 5 ? '5th' : 'octave';
+function formatPerfectClass({ intervalClass, melodyNote, counterNote }) {
+  if (intervalClass === 5) {
+    return '5th';
+  }
+  return melodyNote.step === counterNote.step ? 'unison' : 'octave';
 }
 
 function describeOutsideScale([dyad], { key }) {
@@ -71,6 +74,12 @@ function describeCadence([dyad, lastDyad], { key, lastIndex }) {
       title: `Ends on ${formatDyadInterval(dyad)}`,
       detail:
         'Only a unison or an octave sounds finished. End on the same letter as the melody.',
+    };
+  }
+  if (getScaleDegree(key, dyad.melodyNote.step) === 7) {
+    return {
+      title: 'The melody already has the leading note',
+      detail: 'It rises to the final, so your line must step down to it.',
     };
   }
   return {

@@ -26,7 +26,7 @@ export function isRaisedLeadingPitch(key, pitch) {
 }
 
 /** The slot index of the melody's penultimate sounding note, or -1 if it has none. */
-export function getPenultimateIndex(project) {
+function getPenultimateIndex(project) {
   return getSoundingIndexes(getPitches(project.melody)).at(-2) ?? -1;
 }
 

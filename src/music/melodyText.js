@@ -12,13 +12,17 @@ import { getPitches, getSoundingIndexes, resizeLine } from './line';
 import { createTextError, parseLineText } from './lineText';
 import { formatNoteName, formatPitchClassName } from './note';
 
+/** Whether slot `index` holds a raised 7th whose diatonic pitch is within range. */
+function isRaisedAt(key, pitches, index) {
+  return (
+    pitches[index] > MIN_PITCH && isRaisedLeadingPitch(key, pitches[index])
+  );
+}
+
 /** The index of a raised 7th that precedes the closing final, or that awaits it while typing; or -1. */
 function findLeadingNoteIndex(key, pitches, isComplete) {
   const [lastIndex, penultimateIndex] = getSoundingIndexes(pitches).reverse();
-  const isRaised = index =>
-    index !== undefined &&
-    isRaisedLeadingPitch(key, pitches[index]) &&
-    pitches[index] > MIN_PITCH;
+  const isRaised = index => isRaisedAt(key, pitches, index);
   if (isRaised(penultimateIndex) && isFinalPitch(key, pitches[lastIndex])) {
     return penultimateIndex;
   }
@@ -81,17 +85,29 @@ function hasExplicitModalCadence(key, tokens) {
 }
 
 /**
- * Reads a typed melody in `key`.
+ * Reads a typed melody in `key`. `fictaSlotIndex` is a slot that the field itself showed raised: its
+ * sharp is dropped, not refused, once the cadence has moved elsewhere.
  * @returns {{ pitches: (number | null)[], fields: object } | { error: import('./lineText').TextError }}
  *   `pitches` are diatonic, and `fields` holds `musicaFicta` if the text decides it. An `outOfScale`
  *   error has a `suggestedKey`, which is `null` if no key fits.
  */
-export function parseMelodyText(text, key, { isComplete }) {
+export function parseMelodyText(
+  text,
+  key,
+  { isComplete, fictaSlotIndex = -1 },
+) {
   const { tokens, error } = parseLineText(text, { isComplete });
   if (error) {
     return { error };
   }
   const pitches = getPitches(tokens.map(token => token.note));
+  const leadingNoteIndex = findLeadingNoteIndex(key, pitches, isComplete);
+  if (
+    fictaSlotIndex !== leadingNoteIndex &&
+    isRaisedAt(key, pitches, fictaSlotIndex)
+  ) {
+    pitches[fictaSlotIndex] -= 1;
+  }
   const outOfScaleIndex = findOutOfScaleIndex(key, pitches, isComplete);
   if (outOfScaleIndex !== -1) {
     return {
@@ -101,7 +117,6 @@ export function parseMelodyText(text, key, { isComplete }) {
       },
     };
   }
-  const leadingNoteIndex = findLeadingNoteIndex(key, pitches, isComplete);
   if (leadingNoteIndex !== -1) {
     pitches[leadingNoteIndex] -= 1;
     return { pitches, fields: { musicaFicta: true } };

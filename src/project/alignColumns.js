@@ -1,5 +1,8 @@
 import { EMPTY_COLUMN } from './columns';
 
+/** Below the cost 1 of an insertion or a deletion, so that two swapped notes keep their columns. */
+const CHANGE_COST = 0.75;
+
 function extendAlignment(alignment, cost, column) {
   return {
     editCount: alignment.editCount + cost,
@@ -29,7 +32,7 @@ export function alignColumns(columns, pitches) {
       );
       const reuse = extendAlignment(
         alignments[index],
-        Number(columns[index].pitch !== pitch),
+        columns[index].pitch === pitch ? 0 : CHANGE_COST,
         { ...columns[index], pitch },
       );
       nextAlignments.push(

@@ -16,36 +16,36 @@ function getSoundingPitches(columns) {
   return getPitches(columns).filter(pitch => pitch !== null);
 }
 
-/** Steps from the source tonic to the nearest target tonic, downward at a tritone. */
-function getTonicStepDelta(sourceKey, targetKey) {
+/** The transposition from the source tonic to the nearest target tonic, downward at a tritone. */
+function createTonicTransposition(sourceKey, targetKey) {
   const semitoneDelta =
     getModulo(
       targetKey.tonic - sourceKey.tonic + TRITONE_SEMITONES,
       SEMITONES_PER_OCTAVE,
     ) - TRITONE_SEMITONES;
-  return (
+  const stepDelta =
     spellPitch(targetKey, sourceKey.tonic + semitoneDelta).step -
-    spellPitch(sourceKey, sourceKey.tonic).step
-  );
+    spellPitch(sourceKey, sourceKey.tonic).step;
+  return { semitoneDelta, mapStep: step => step + stepDelta };
 }
 
-/** A function from source steps to target steps that keeps the degrees, the pitches or the letters. */
-function createStepMapper(melodyPitches, sourceKey, targetKey) {
+/** The `{ mapStep, semitoneDelta }` that keeps the degrees, the pitches or the letters. */
+function createTransposition(melodyPitches, sourceKey, targetKey) {
   const endsOnFinal =
     melodyPitches.length > 0 && isFinalPitch(sourceKey, melodyPitches.at(-1));
   if (endsOnFinal || sourceKey.tonic === targetKey.tonic) {
-    const stepDelta = getTonicStepDelta(sourceKey, targetKey);
-    return step => step + stepDelta;
+    return createTonicTransposition(sourceKey, targetKey);
   }
   if (melodyPitches.every(pitch => isPitchInScale(targetKey, pitch))) {
-    return step => {
+    const mapStep = step => {
       const { pitch } = getScaleNote(sourceKey, step);
       return isPitchInScale(targetKey, pitch)
         ? spellPitch(targetKey, pitch).step
         : step;
     };
+    return { semitoneDelta: 0, mapStep };
   }
-  return step => step;
+  return { semitoneDelta: 0, mapStep: step => step };
 }
 
 /**
@@ -53,15 +53,28 @@ function createStepMapper(melodyPitches, sourceKey, targetKey) {
  * @returns {import('./columns').Column[] | null} `null` if no octave holds the melody.
  */
 export function transposeColumns(columns, sourceKey, targetKey) {
-  const mapStep = createStepMapper(
+  const { mapStep, semitoneDelta } = createTransposition(
     getSoundingPitches(columns),
     sourceKey,
     targetKey,
   );
 
+  /** A note outside the source scale keeps its sound, whatever the target scale has on its step. */
+  function mapAlteration({ step, alteration }) {
+    if (alteration === null) {
+      return null;
+    }
+    const pitch =
+      getScaleNote(sourceKey, step).pitch + alteration + semitoneDelta;
+    return pitch - getScaleNote(targetKey, mapStep(step)).pitch;
+  }
+
   function transposeWithShift(octaveShift) {
     const mapEntry = entry =>
-      entry && { ...entry, step: mapStep(entry.step) + octaveShift };
+      entry && {
+        alteration: mapAlteration(entry),
+        step: mapStep(entry.step) + octaveShift,
+      };
     const mapPitch = pitch =>
       getScaleNote(
         targetKey,

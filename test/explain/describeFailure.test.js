@@ -32,3 +32,11 @@ test.each([
     expectedTitle,
   );
 });
+
+test('a fix says so when it makes ficta raise a melody note', async () => {
+  const project = buildProject('D4 F4 E4 D4 C4');
+  const fix = (await suggestFixes(project)).find(
+    ({ fixType }) => fixType === 'addNote',
+  );
+  expect(describeFix(project, fix).detail).toContain('Ficta gives C♯4');
+});

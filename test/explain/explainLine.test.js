@@ -100,3 +100,9 @@ describe('style notes', () => {
     );
   });
 });
+
+test('the student is not told to double the melody’s leading note', () => {
+  expect(
+    getTitles(explainNames('D4 F4 E4 C4 D4', '- - - C5').violations),
+  ).toContain('The melody already has the leading note');
+});

@@ -203,3 +203,23 @@ describe('key changes', () => {
     }
   });
 });
+
+test('a practice note outside the scale keeps its sound in a new mode', () => {
+  const project = buildProject('D4 E4 D4', {
+    practicePitches: parsePitches('Bb4 - -'),
+  });
+  expect(
+    formatPractice(applyEdits(project, createKeyEdit({ mode: 'aeolian' }))),
+  ).toBe('B♭4 - -');
+});
+
+test('two swapped melody notes keep their practice notes', () => {
+  expect(
+    formatPractice(
+      applyEdits(EXERCISE, {
+        type: 'replaceMelody',
+        pitches: parsePitches('D4 E4 F4 D4'),
+      }),
+    ),
+  ).toBe('A4 D5 C♯5 D5');
+});

@@ -12,7 +12,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { ThemedText } from './ThemedText';
 
-export const SHEET_PADDING = 20;
+const SHEET_PADDING = 20;
 
 /**
  * A bottom sheet that is open while mounted. `children` scroll between the heading and `footer`.

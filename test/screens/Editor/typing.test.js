@@ -93,3 +93,35 @@ test('retyping a melody note keeps the student’s note in that column', async (
     'A4 D5 C♯5 D5',
   );
 });
+
+test('a melody can be extended past the sharp that ficta wrote into the field', async () => {
+  await typeNotes('D4 F4 C4 D4');
+  await fireAndSettle(getField(), 'blur');
+  await typeNotes(`${getField().props.value} E4 D4`);
+  expect(readMelody()).toBe('D4 F4 C4 D4 E4 D4');
+});
+
+describe('text with an error', () => {
+  beforeEach(async () => {
+    await typeNotes('D4');
+    await typeNotes('D4 H4 E4 D4');
+    await fireAndSettle(getField(), 'blur');
+  });
+
+  test('survives an edit on the grid', async () => {
+    await performAction(getColumn(1), 'increment');
+    expect(getField()).toHaveDisplayValue('D4 H4 E4 D4');
+  });
+
+  test('can be discarded', async () => {
+    await pressNamed('Discard');
+    expect(getField()).toHaveDisplayValue('D4');
+  });
+
+  test('makes Back ask before it leaves', async () => {
+    await pressNamed('Back');
+    expect(screen.getByText('Leave without your typing?')).toBeVisible();
+    await pressNamed('Leave');
+    expect(screen.getByRole('tab', { name: 'Projects' })).toBeVisible();
+  });
+});

@@ -27,7 +27,7 @@ export function getArcPath(value) {
 }
 
 /** The value under a touch at `x`, `y`, or `null` in the dead zone. */
-export function getValueAt({ x, y }) {
+function getValueAt({ x, y }) {
   if (Math.hypot(x - CENTER, y - CENTER) < DEAD_ZONE_RADIUS) {
     return null;
   }

@@ -62,6 +62,13 @@ export function EntryRow({ model: { editor, practice }, isNarrow }) {
           >
             {error.message}
           </ThemedText>
+          {!entry.isTyping && (
+            <Button
+              label="Discard"
+              aria-label="Discard typed text"
+              onPress={entry.discardDraft}
+            />
+          )}
           {error.suggestedKey && (
             <Button
               label={`Use ${formatKeyName(error.suggestedKey)}`}

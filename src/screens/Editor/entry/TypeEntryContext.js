@@ -1,4 +1,5 @@
 import { createRequiredContext } from '../../../context/createRequiredContext';
+import { UnappliedTextGuard } from './UnappliedTextGuard';
 import { useTypeEntryState } from './useTypeEntryState';
 
 const [TypeEntryContext, useTypeEntry] =
@@ -8,9 +9,11 @@ export { useTypeEntry };
 
 /** Holds the note field's text below the Editor, so that a keystroke re-renders only the field. */
 export function TypeEntryProvider({ model, children }) {
+  const entry = useTypeEntryState(model);
   return (
-    <TypeEntryContext value={useTypeEntryState(model)}>
+    <TypeEntryContext value={entry}>
       {children}
+      <UnappliedTextGuard error={entry.anyVoiceError} />
     </TypeEntryContext>
   );
 }

@@ -4,11 +4,12 @@ import { createKey } from '../../../music/key';
 import { createSlots, trimTrailingRests } from '../../../music/line';
 import { formatLineText } from '../../../music/lineText';
 import { parseCounterText, parseMelodyText } from '../../../music/melodyText';
+import { useAnnouncement } from '../state/useAnnouncement';
 import { useTokenInsertion } from './useTokenInsertion';
 
 /**
  * The state of the note field. The field shows the user's own text, the draft, while they type and
- * while that text has an error. Otherwise it shows the melody, or the student's line if `isPractice`.
+ * while that text has an error. Otherwise it shows the melody or, in Practice, the student's line.
  */
 export function useTypeEntryState({
   editor,
@@ -17,36 +18,40 @@ export function useTypeEntryState({
   isTyping,
   setIsTyping,
 }) {
-  const isPractice = practice !== null;
   const { project, lastEdit, dispatchEdit } = editor;
+  const voiceName = practice ? 'counterNotes' : 'melodyNotes';
   const inputRef = useRef(null);
-  const [draft, setDraft] = useState(null);
-  const storedText = formatLineText(
-    trimTrailingRests(isPractice ? voices.counterNotes : voices.melodyNotes),
-  );
+  const [draftsByVoice, setDraftsByVoice] = useState({});
+  const draft = draftsByVoice[voiceName];
+  const setDraft = nextDraft =>
+    setDraftsByVoice(drafts => ({ ...drafts, [voiceName]: nextDraft }));
+  const storedText = formatLineText(trimTrailingRests(voices[voiceName]));
   const text = draft?.text ?? storedText;
 
   /** Shows `nextText`, and applies it if it is valid. `keyFields` holds a tonic and mode to switch to. */
   function applyText(nextText, { isComplete, keyFields }) {
-    const { pitches, fields, error } = isPractice
+    const fictaSlotIndex =
+      draft?.fictaSlotIndex ??
+      project.melody.findIndex(
+        slot => slot.pitch !== voices.melodyPitches[slot.index],
+      );
+    const { pitches, fields, error } = practice
       ? parseCounterText(nextText, voices.melodyPitches, { isComplete })
       : parseMelodyText(nextText, createKey(keyFields ?? project), {
           isComplete,
+          fictaSlotIndex,
         });
-    setDraft(error || !isComplete ? { text: nextText, error } : null);
+    setDraft(
+      error || !isComplete ? { text: nextText, error, fictaSlotIndex } : null,
+    );
     if (error) {
       return;
     }
-    const edit = isPractice
+    const edit = practice
       ? { type: 'setPracticeNotes', slots: createSlots(pitches) }
       : { type: 'replaceMelody', pitches, fields: { ...fields, ...keyFields } };
     dispatchEdit({ ...edit, source: 'field' });
   }
-
-  const discardDraft = useStableCallback(() => {
-    inputRef.current?.blur();
-    setDraft(null);
-  });
 
   const completeDraft = useStableCallback(() => {
     if (draft) {
@@ -54,12 +59,21 @@ export function useTypeEntryState({
     }
   });
 
-  /** An edit from outside the field ends the draft, but a new key may accept a rejected one. */
+  /** An edit from outside the field ends a valid draft. A rejected draft stays, and a new key may accept it. */
   const handleProjectChange = useStableCallback(() => {
-    if (draft?.error && lastEdit?.type === 'changeKey') {
-      completeDraft();
-    } else if (lastEdit?.source !== 'field') {
-      discardDraft();
+    if (lastEdit?.source === 'field') {
+      return;
+    }
+    if (draft?.error) {
+      if (lastEdit?.type === 'changeKey') {
+        completeDraft();
+      }
+    } else if (draft) {
+      setDraft(null);
+    }
+    // Closing the keyboard would move the grid under a stroke, so a stroke closes it when it ends.
+    if (!lastEdit?.groupId) {
+      inputRef.current?.blur();
     }
   });
 
@@ -70,24 +84,37 @@ export function useTypeEntryState({
     project.mode,
     handleProjectChange,
   ]);
-  useEffect(discardDraft, [isPractice, discardDraft]);
+
+  useEffect(() => {
+    inputRef.current?.blur();
+    setDraftsByVoice(drafts =>
+      Object.fromEntries(
+        Object.entries(drafts).filter(([, voiceDraft]) => voiceDraft?.error),
+      ),
+    );
+  }, [voiceName]);
+
   useEffect(() => {
     if (!isTyping) {
       completeDraft();
     }
   }, [isTyping, completeDraft]);
 
+  useAnnouncement(draft?.error?.message ?? null);
   const changeText = nextText => applyText(nextText, { isComplete: false });
-  const cursor = useTokenInsertion(text, changeText);
 
   return {
-    ...cursor,
+    ...useTokenInsertion(text, changeText),
     inputRef,
     text,
     error: draft?.error ?? null,
+    anyVoiceError:
+      Object.values(draftsByVoice).find(voiceDraft => voiceDraft?.error)
+        ?.error ?? null,
     isTyping,
     setIsTyping,
     changeText,
+    discardDraft: () => setDraft(null),
     switchKey: ({ tonic, mode }) =>
       applyText(text, { isComplete: !isTyping, keyFields: { tonic, mode } }),
   };

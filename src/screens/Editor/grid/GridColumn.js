@@ -9,6 +9,7 @@ import { MAX_PITCH, MIN_PITCH } from '../../../music/limits';
 import { RADII } from '../../../theme/metrics';
 
 const ACCESSIBILITY_ACTIONS = [
+  { name: 'activate' },
   { name: 'increment' },
   { name: 'decrement' },
   { name: 'clear', label: 'Clear note' },

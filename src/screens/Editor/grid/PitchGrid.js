@@ -37,20 +37,20 @@ export const PitchGrid = memo(function PitchGrid({
 }) {
   const styles = useStyles(buildStyles);
   const [viewport, handleViewportLayout] = useMeasuredSize();
-  const { score, melodyNotes } = voices;
+  const { projectFields, melodyNotes } = voices;
   // With no counter-line, the pins are drawn alone, so that the user sees what conflicts.
   const counterNotes =
     voices.counterPitches === null && pinnedPitches
-      ? spellLine(score, pinnedPitches)
+      ? spellLine(projectFields, pinnedPitches)
       : voices.counterNotes;
 
   const suggestedNotes = suggestions.map(suggestion => suggestion.note);
   const practiceNotes = isPractice ? counterNotes : [];
   const rows = useGridRows({
-    score,
+    projectFields,
     notes: [...melodyNotes, ...counterNotes, ...suggestedNotes],
     frame: getGridFrame({
-      score,
+      projectFields,
       melodyNotes,
       counterNotes,
       priorityNotes: suggestions.length > 0 ? suggestedNotes : practiceNotes,
@@ -84,8 +84,8 @@ export const PitchGrid = memo(function PitchGrid({
       <SlotRuler columns={columns} xAxis={xAxis} onOpenMenu={onOpenMenu} />
       <View style={styles.body}>
         <GridRows
-          tonic={score.tonic}
-          mode={score.mode}
+          tonic={projectFields.tonic}
+          mode={projectFields.mode}
           lowStep={rows.lowStep}
           highStep={rows.highStep}
           rowHeight={rows.rowHeight}

@@ -17,20 +17,20 @@ function getSteps(notes) {
  * that stay in view when that is too tall. Those are `priorityNotes`, or else the melody.
  */
 export function getGridFrame({
-  score,
+  projectFields,
   melodyNotes,
   counterNotes,
   priorityNotes,
 }) {
   const writtenSteps = getSteps(melodyNotes);
-  const finalStep = getMiddleFinal(createKey(score)).step;
+  const finalStep = getMiddleFinal(createKey(projectFields)).step;
   const melodySteps =
     writtenSteps.length > 0
       ? writtenSteps
       : DEFAULT_STEP_OFFSETS.map(offset => finalStep + offset);
   const counterSteps = getSteps(counterNotes);
   const roomOffset =
-    score.position === 'above'
+    projectFields.position === 'above'
       ? COUNTER_ROOM_STEP_COUNT
       : -COUNTER_ROOM_STEP_COUNT;
   const roomSteps =

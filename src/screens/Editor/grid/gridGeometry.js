@@ -8,7 +8,7 @@ import { TOUCH_SIZE } from '../../../theme/metrics';
  * @typedef {{ lowStep: number, highStep: number }} StepRange
  */
 
-export const RULER_HEIGHT = 32;
+export const RULER_HEIGHT = TOUCH_SIZE;
 const MIN_ROW_HEIGHT = 28;
 const MAX_COLUMN_WIDTH = 110;
 const END_PADDING = 10;

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { clamp } from '../../../music/math';
@@ -31,6 +32,7 @@ export function useDrawGesture({
   onDrawCells,
 }) {
   const pointRef = useRef(null);
+  const touchCountRef = useRef(1);
   const strokeRef = useRef(null);
   const [strokeTip, setStrokeTip] = useState(null);
 
@@ -89,8 +91,11 @@ export function useDrawGesture({
       .runOnJS(true)
       .maxDistance(TAP_DISTANCE)
       .maxDuration(MAX_TAP_DURATION_MS)
+      .onTouchesDown(event => {
+        touchCountRef.current = event.numberOfTouches;
+      })
       .onEnd((event, isSuccessful) => {
-        if (isSuccessful) {
+        if (isSuccessful && touchCountRef.current === 1) {
           handleTap(event);
         }
       });
@@ -107,6 +112,7 @@ export function useDrawGesture({
         extendStroke(event);
       })
       .onUpdate(extendStroke)
+      .onEnd(() => Keyboard.dismiss())
       .onFinalize(() => setStrokeTip(null));
     return Gesture.Race(stroke, tap);
   }, [extendStroke, handleTap]);

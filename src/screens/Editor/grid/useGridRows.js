@@ -59,7 +59,7 @@ function useVisibleRange(scrollY, viewportHeight, rowHeight) {
  * the viewport is measured, and when the frame moves out of view unless `isScrollLocked`.
  */
 export function useGridRows({
-  score,
+  projectFields,
   notes,
   frame,
   viewportHeight,
@@ -67,7 +67,7 @@ export function useGridRows({
 }) {
   const steps = notes.filter(Boolean).map(note => note.step);
   const { lowStep, highStep } = useRowRange(
-    createKey(score),
+    createKey(projectFields),
     steps,
     isScrollLocked,
   );

@@ -17,13 +17,13 @@ export function useNoteInput({
   previewPitch,
 }) {
   const { haptics } = useDependencies();
-  const { score, melodyNotes, counterNotes } = voices;
+  const { projectFields, melodyNotes, counterNotes } = voices;
   const editedNotes = isPractice ? counterNotes : melodyNotes;
 
   function getCellNote({ slotIndex, step }) {
     return isPractice
-      ? getCounterNote(score, slotIndex, step)
-      : getScaleNote(createKey(score), step);
+      ? getCounterNote(projectFields, slotIndex, step)
+      : getScaleNote(createKey(projectFields), step);
   }
 
   function writeSlots(slots, groupId) {
@@ -38,10 +38,10 @@ export function useNoteInput({
 
   /** The pitch of a new melody slot once ficta applies. */
   function getSoundingMelodyPitch(slot) {
-    const melody = score.melody.map(existingSlot =>
+    const melody = projectFields.melody.map(existingSlot =>
       existingSlot.index === slot.index ? slot : existingSlot,
     );
-    return getMelodyNotes({ ...score, melody })[slot.index].pitch;
+    return getMelodyNotes({ ...projectFields, melody })[slot.index].pitch;
   }
 
   function drawCells(cells, groupId) {
@@ -82,7 +82,7 @@ export function useNoteInput({
     const startNote =
       editedNotes.slice(0, slotIndex).filter(Boolean).at(-1) ??
       melodyNotes[slotIndex] ??
-      getMiddleFinal(createKey(score));
+      getMiddleFinal(createKey(projectFields));
     drawCells([
       {
         slotIndex,

@@ -25,7 +25,7 @@ export function NotationCard({ model, columns, xAxis, maxScoreHeight, style }) {
         <View testID="notation" onLayout={handleLayout} style={styles.surface}>
           {size.height > 0 && (
             <ScoreView
-              project={voices.score}
+              project={voices.projectFields}
               counterPitches={voices.counterPitches}
               notationValue={notationValue}
               width={size.width}

@@ -15,12 +15,12 @@ const TYPING_WITH_GRID_HEIGHT = 280;
 
 /** Which panes show. When the keyboard leaves too little room, the notation stays and the grid goes. */
 function getVisiblePanes({ layout, selectedPane, isTyping, height }) {
-  const isGridCrowdedOut =
+  const isHeightInsufficient =
     isTyping &&
     height > 0 &&
     height < layout.notationHeight + TYPING_WITH_GRID_HEIGHT;
   const hasGrid =
-    !isGridCrowdedOut && (!layout.hasPaneSwitch || selectedPane === 'grid');
+    !isHeightInsufficient && (!layout.hasPaneSwitch || selectedPane === 'grid');
   return { hasGrid, hasNotation: !hasGrid || !layout.hasPaneSwitch };
 }
 

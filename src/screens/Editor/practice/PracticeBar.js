@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
 import { ThemedText } from '../../../components/common/ThemedText';
-import { describeHint } from '../../../explain/describeAssistance';
 import { formatScore } from '../../../explain/phrases';
 import { PracticeSummary } from './PracticeSummary';
 
-function getHeadline({ status, assistance, suggestions, explanation }) {
-  if (assistance?.type === 'hint' && assistance.query.value) {
-    return describeHint(suggestions).title;
+function getHeadline({ status, assistance, explanation }) {
+  if (assistance?.notice) {
+    return assistance.notice.title;
   }
   if (status === 'valid') {
     return `Score ${formatScore(explanation.score)}`;

@@ -1,13 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/common/Notice';
 import { ThemedText } from '../../../components/common/ThemedText';
-import {
-  describeCorrection,
-  describeHint,
-} from '../../../explain/describeAssistance';
 import { FindingList, StyleNoteList } from '../panels/FindingList';
 import { QueryStatus } from '../panels/QueryStatus';
-import { useAnnouncement } from '../state/useAnnouncement';
 import { PracticeSummary } from './PracticeSummary';
 import { ScoreComparison } from './ScoreComparison';
 
@@ -40,9 +35,7 @@ export function PracticePanel({ model: { editor, practice, findings } }) {
             pendingLabel="Trying every line…"
           />
         )}
-        {assistance?.query.value && (
-          <AssistanceNotice project={editor.project} practice={practice} />
-        )}
+        {assistance?.notice && <Notice {...assistance.notice} />}
         {!assistance && (
           <ThemedText variant="caption" color="secondaryText">
             {getGuidance(practice, editor.project.position)}
@@ -71,18 +64,6 @@ export function PracticePanel({ model: { editor, practice, findings } }) {
       />
     </View>
   );
-}
-
-function AssistanceNotice({
-  project,
-  practice: { assistance, pitches, suggestions },
-}) {
-  const notice =
-    assistance.type === 'hint'
-      ? describeHint(suggestions)
-      : describeCorrection(project, pitches, suggestions);
-  useAnnouncement(`${notice.title}. ${notice.message}`);
-  return <Notice {...notice} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,14 @@
 import { useMemo, useState } from 'react';
 import { useDependencies } from '../../../context/DependenciesContext';
+import {
+  describeCorrection,
+  describeHint,
+} from '../../../explain/describeAssistance';
 import { useAsyncQuery } from '../../../hooks/useAsyncQuery';
 import { spellLine } from '../../../music/ficta';
 import { getPitches } from '../../../music/line';
 import { findHint } from '../../../services/findHint';
+import { useAnnouncement } from '../state/useAnnouncement';
 
 async function findCorrection(solver, project, pitches) {
   const correction = await solver.correctLine(project, pitches);
@@ -42,8 +47,17 @@ export function useAssistance({ editor, pitches, lineKey }) {
     }));
   }, [query.value, tonic, mode]);
 
+  function describeSuggestions() {
+    return request.type === 'hint'
+      ? describeHint(suggestions)
+      : describeCorrection(project, pitches, suggestions);
+  }
+
+  const notice = query.value && describeSuggestions();
+  useAnnouncement(notice && `${notice.title}. ${notice.message}`);
+
   return {
-    assistance: request && { type: request.type, query },
+    assistance: request && { type: request.type, query, notice },
     assistanceKey,
     suggestions,
     requestHint: slotIndex => setRequest({ type: 'hint', slotIndex, lineKey }),

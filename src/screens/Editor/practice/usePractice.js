@@ -17,7 +17,7 @@ import { useAssistance } from './useAssistance';
  * @property {object} explanation See `explainLine`.
  * @property {'unsolvable' | 'broken' | 'valid' | 'incompletable' | 'inProgress'} status
  * @property {{ tone: string, label: string }} summary
- * @property {{ type: 'hint' | 'correction', query: object } | null} assistance Ends at the next edit.
+ * @property {{ type: 'hint' | 'correction', query: object, notice: object | null } | null} assistance Ends at the next edit.
  * @property {string | null} assistanceKey Changes with each request for assistance.
  * @property {{ slotIndex: number, note: object }[]} suggestions The notes of the hint or correction.
  * @property {(slotIndex?: number) => void} requestHint
@@ -45,7 +45,7 @@ function getSummary(status, { project, pitches, explanation }) {
     unsolvable: { tone: 'warning', label: 'Melody not ready' },
     broken: {
       tone: 'error',
-      label: `${formatCount(explanation.violations.length, 'rule')} broken`,
+      label: `${formatCount(explanation.brokenRuleCount, 'rule')} broken`,
     },
     valid: { tone: 'success', label: 'Every rule met' },
     incompletable: { tone: 'warning', label: 'Dead end ahead' },

@@ -1,5 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { explainLine } from '../../../explain/explainLine';
+import { formatLineKey } from '../../../music/line';
 
 const NO_HIGHLIGHT = { tone: 'accent', slotIndexes: [] };
 
@@ -33,6 +34,10 @@ function getHighlight({ editor, practice, selectedFinding }) {
  */
 export function useFindings({ editor, practice, isExplainOpen }) {
   const [selectedId, setSelectedId] = useState(null);
+  const practiceLineKey = practice && formatLineKey(practice.pitches);
+  // A selection would hide the columns of the rules that the student breaks next.
+  useEffect(() => setSelectedId(null), [practiceLineKey]);
+
   const solvedProject = editor.solution?.project;
   const explainedOption = isExplainOpen ? editor.option : null;
   const optionExplanation = useMemo(

@@ -10,7 +10,7 @@ import {
 /**
  * The two voices as they are shown and played.
  * @typedef {object} Voices
- * @property {object} score The fields of the project that decide what is drawn.
+ * @property {object} projectFields The fields of the project that decide what is drawn.
  * @property {object[]} melodyNotes
  * @property {object[]} counterNotes All `null` when there is no counter-line.
  * @property {(number | null)[]} melodyPitches
@@ -29,22 +29,22 @@ export function useVoices(project, counterLine) {
   const counterKey = counterLine && formatLineKey(counterLine);
 
   return useMemo(() => {
-    const score = {
+    const projectFields = {
       tonic,
       mode,
       musicaFicta,
       position,
       melody: createSlots(parseLineKey(melodyKey)),
     };
-    const melodyNotes = getMelodyNotes(score);
+    const melodyNotes = getMelodyNotes(projectFields);
     const line = counterKey === null ? [] : parseLineKey(counterKey);
     const fittedLine = melodyNotes.map(
       (note, index) => (note && line[index]) ?? null,
     );
     return {
-      score,
+      projectFields,
       melodyNotes,
-      counterNotes: spellLine(score, fittedLine),
+      counterNotes: spellLine(projectFields, fittedLine),
       melodyPitches: getPitches(melodyNotes),
       counterPitches: counterKey === null ? null : fittedLine,
     };
