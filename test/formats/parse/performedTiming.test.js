@@ -7,6 +7,9 @@ import {
 import { FUX_MELODY } from '../../support/buildProject';
 import { importBytes, readSourceNotes } from '../../support/importBytes';
 
+/** In beats. */
+const TICK = 1 / 480;
+
 /** A one-track file from `[noteName, start, duration]` entries. */
 function buildPerformance(...notes) {
   return buildMidi([notes.flatMap(note => buildNoteEvents(...note))]);
@@ -38,23 +41,26 @@ test.each([
 
 test('uneven playing gives the same melody as exact playing', async () => {
   const noteNames = 'D4 F4 E4 D4 - G4 F4 A4 G4 F4 E4 D4'.split(' ');
-  const touch = fc.record({
+  const noteTiming = fc.record({
     delay: fc.integer({ min: 0, max: 8 }),
     gate: fc.integer({ min: 70, max: 95 }),
   });
   await fc.assert(
-    fc.asyncProperty(fc.tuple(...noteNames.map(() => touch)), async touches => {
-      const notes = touches
-        .map(({ delay, gate }, index) => [
-          noteNames[index],
-          index + delay / 100,
-          gate / 100,
-        ])
-        .filter(([noteName]) => noteName !== '-');
-      expect(await readSourceNotes(buildPerformance(...notes))).toBe(
-        noteNames.join(' '),
-      );
-    }),
+    fc.asyncProperty(
+      fc.tuple(...noteNames.map(() => noteTiming)),
+      async noteTimings => {
+        const notes = noteTimings
+          .map(({ delay, gate }, index) => [
+            noteNames[index],
+            index + delay / 100,
+            gate / 100,
+          ])
+          .filter(([noteName]) => noteName !== '-');
+        expect(await readSourceNotes(buildPerformance(...notes))).toBe(
+          noteNames.join(' '),
+        );
+      },
+    ),
   );
 });
 
@@ -63,6 +69,41 @@ test('keeps a rest after every sequenced note', async () => {
   expect(await readSourceNotes(buildMidi([buildLineEvents(melody)]))).toBe(
     melody,
   );
+});
+
+test.each([
+  ['95% less a tick', value => value * 0.95 - TICK],
+  ['their value less a tick', value => value - TICK],
+  ['80%', value => value * 0.8],
+])(
+  'keeps a rest after a long note among short notes that sound for %s',
+  async (_, getDuration) => {
+    const bytes = buildPerformance(
+      ['D4', 0, getDuration(0.5)],
+      ['E4', 0.5, getDuration(0.5)],
+      ['A4', 1, getDuration(3)],
+      ['E4', 5, getDuration(0.5)],
+      ['D4', 5.5, getDuration(0.5)],
+    );
+    expect(await readSourceNotes(bytes)).toBe('D4 E4 A4 - E4 D4');
+  },
+);
+
+test('keeps an eighth rest after a half note among sixteenths rounded to ticks', async () => {
+  const getDuration = value => value * 0.95 - TICK;
+  const bytes = buildPerformance(
+    ['D4', 0, getDuration(0.25)],
+    ['E4', 0.25, getDuration(0.25)],
+    ['A4', 0.5, getDuration(2)],
+    ['G4', 3, getDuration(1)],
+  );
+  expect(await readSourceNotes(bytes)).toBe('D4 E4 A4 - G4');
+});
+
+test('keeps a rest among triplets', async () => {
+  const melody = 'D4 F4 E4 - G4 F4 E4 D4';
+  const bytes = buildMidi([buildLineEvents(melody, { interval: 1 / 3 })]);
+  expect(await readSourceNotes(bytes)).toBe(melody);
 });
 
 test('makes one slot of a long silence', async () => {
@@ -114,4 +155,10 @@ test('a missing note-off does not hide the notes below it', async () => {
       buildMidi([[noteOn, ...buildLineEvents('- F4 E4 D4')]]),
     ),
   ).toBe('A4 F4 E4 D4');
+});
+
+test('a note without a note-off is not held until its key is struck again', async () => {
+  const [noteOn] = buildNoteEvents('A4', 0, 1);
+  const bytes = buildMidi([[noteOn, ...buildLineEvents('- F4 A4 G4 A4 D4')]]);
+  expect(await readSourceNotes(bytes)).toBe('A4 F4 A4 G4 A4 D4');
 });

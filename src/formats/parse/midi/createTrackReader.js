@@ -24,7 +24,7 @@ export function createTrackReader(ticksPerBeat) {
   function getKeyState({ channel, noteNumber }) {
     const keyId = channel * PITCH_COUNT + noteNumber;
     if (!keyStates.has(keyId)) {
-      keyStates.set(keyId, { latestNote: null, openCount: 0 });
+      keyStates.set(keyId, { notes: [], openCount: 0 });
     }
     return keyStates.get(keyId);
   }
@@ -42,23 +42,34 @@ export function createTrackReader(ticksPerBeat) {
       return;
     }
     const keyState = getKeyState(event);
-    if (keyState.openCount > 0) {
-      keyState.latestNote.end = time;
-    }
-    keyState.latestNote = { start: time, end: time, pitch: noteNumber };
+    const note = { start: time, end: time, pitch: noteNumber };
+    keyState.notes.push(note);
     keyState.openCount++;
     if (!track.notesByChannel.has(channel)) {
       track.notesByChannel.set(channel, []);
     }
-    track.notesByChannel.get(channel).push(keyState.latestNote);
+    track.notesByChannel.get(channel).push(note);
   }
 
   // A key may be struck again before its note-off. The last of its note-offs ends the new note.
+  // Earlier notes end at the next strike, but only once every note-on has had a note-off: a note
+  // that lacks one would otherwise be held over all the notes in between.
   function endNote(event, time) {
     const keyState = getKeyState(event);
-    if (keyState.openCount > 0) {
-      keyState.latestNote.end = time;
-      keyState.openCount--;
+    const { notes } = keyState;
+    if (keyState.openCount === 0) {
+      return;
+    }
+    notes[notes.length - 1].end = time;
+    keyState.openCount--;
+    if (keyState.openCount === 0) {
+      for (let index = 1; index < notes.length; index++) {
+        const previous = notes[index - 1];
+        if (previous.end === previous.start) {
+          previous.end = notes[index].start;
+        }
+      }
+      keyState.notes = [];
     }
   }
 

@@ -1,7 +1,8 @@
 // Times are in beats. A note's interval runs from its start to the start of the next note, and
-// its gate is the share of that interval for which it sounds.
+// its gate is the share of that interval for which it sounds. Its gap is the remainder.
 
 const SIXTEENTH = 0.25;
+const TRIPLET_EIGHTH = 1 / 3;
 const GRID_TOLERANCE = 0.008;
 const MAX_CHORD_SPREAD = 0.12;
 const MAX_LEGATO_OVERLAP = 0.2;
@@ -10,9 +11,16 @@ const MIN_PLAYED_REST = 0.45;
 /** Notation programs sound a plain note for at least this share of its written length. */
 const MIN_FULL_GATE = 0.89;
 
+/** The relative error of a gate measured on short notes, whose durations are rounded to ticks. */
+const GATE_TOLERANCE = 0.01;
+
 /** A played rest needs an interval this much longer, and a gate this much lower, than is typical. */
 const REST_INTERVAL_FACTOR = 1.25;
 const REST_GATE_FACTOR = 0.7;
+
+/** After a long note, a rest needs a gap of about a beat and a gate this many deviations too low. */
+const MIN_OUTLIER_GAP = 0.9;
+const OUTLIER_DEVIATION_COUNT = 3;
 
 const STYLE_SAMPLE_SIZE = 512;
 
@@ -39,56 +47,87 @@ function isChord(first, second) {
   return spread <= MAX_CHORD_SPREAD && first.end - second.start >= spread;
 }
 
+/** The lower of the two middle values if their count is even. */
+function getMedian(values) {
+  const sortedValues = [...values].sort((first, second) => first - second);
+  return sortedValues[Math.floor((values.length - 1) / 2)];
+}
+
+function isOnGrid(gridUnits, beats, tolerance = GRID_TOLERANCE) {
+  return gridUnits.some(
+    unit => Math.abs(beats - Math.round(beats / unit) * unit) <= tolerance,
+  );
+}
+
+/** Programs shorten a written value by a share of it or by a fixed gap. */
+function isWrittenLength(duration, { gridUnits, gate, gap }) {
+  const tolerance = Math.max(GRID_TOLERANCE, duration * GATE_TOLERANCE);
+  return (
+    isOnGrid(gridUnits, duration / gate, tolerance) ||
+    isOnGrid(gridUnits, duration + gap)
+  );
+}
+
 /**
- * The median interval and gate at the start of `line`, where a tie counts as faster and more
- * legato. `hasExactLengths` holds if most notes last a written value, as no player manages.
+ * The median interval, gate and gap at the start of `line`, and the gate's median deviation.
+ * `hasExactLengths` holds if most notes last a written value, as no player manages.
  */
 function measureStyle(line) {
   const notes = line.slice(0, Math.min(line.length - 1, STYLE_SAMPLE_SIZE));
-  const intervals = notes.map(
-    (note, index) => line[index + 1].start - note.start,
+  const samples = notes.map((note, index) => {
+    const duration = getDuration(note);
+    const interval = line[index + 1].start - note.start;
+    const gap = Math.max(0, interval - duration);
+    return { duration, interval, gap, gapRatio: gap / interval };
+  });
+  const gapRatio = getMedian(samples.map(sample => sample.gapRatio));
+  const hasTriplets = samples.some(
+    ({ interval }) => Math.abs(interval - TRIPLET_EIGHTH) <= GRID_TOLERANCE,
   );
-  const gates = notes.map((note, index) =>
-    Math.min(1, getDuration(note) / intervals[index]),
+  const style = {
+    gridUnits: hasTriplets ? [SIXTEENTH, TRIPLET_EIGHTH] : [SIXTEENTH],
+    interval: getMedian(samples.map(sample => sample.interval)),
+    gap: getMedian(samples.map(sample => sample.gap)),
+    gate: 1 - gapRatio,
+    gateDeviation: getMedian(
+      samples.map(sample => Math.abs(sample.gapRatio - gapRatio)),
+    ),
+  };
+  const exactSamples = samples.filter(({ duration }) =>
+    isOnGrid(style.gridUnits, duration / style.gate),
   );
-  const medianIndex = Math.floor((notes.length - 1) / 2);
-  const interval = intervals.sort((first, second) => first - second)[
-    medianIndex
-  ];
-  const gate = gates.sort((first, second) => second - first)[medianIndex];
-  const exactNotes = notes.filter(note => isOnGrid(getDuration(note) / gate));
   const hasExactLengths =
-    gate >= MIN_FULL_GATE && exactNotes.length > notes.length / 2;
-  return { interval, gate, hasExactLengths };
-}
-
-function isOnGrid(beats) {
-  return (
-    Math.abs(beats - Math.round(beats / SIXTEENTH) * SIXTEENTH) <=
-    GRID_TOLERANCE
-  );
+    style.gate >= MIN_FULL_GATE && exactSamples.length > samples.length / 2;
+  return { ...style, hasExactLengths };
 }
 
 /** On the grid, a rest is a beat or more that outlasts its note, or a gap of exact length. */
 function isSequencedRest(duration, interval, style) {
-  if (!isOnGrid(interval)) {
+  if (!isOnGrid(style.gridUnits, interval)) {
     return false;
   }
   const isLongSilence =
     interval - duration >= Math.max(1, duration) - GRID_TOLERANCE;
   const isExactGap =
     style.hasExactLengths &&
+    interval - duration >= SIXTEENTH - GRID_TOLERANCE &&
     duration / interval < MIN_FULL_GATE &&
-    isOnGrid(duration / style.gate);
+    isWrittenLength(duration, style);
   return isLongSilence || isExactGap;
 }
 
 /** A player rests when the next note comes late and the last one was not held to match. */
 function isPlayedRest(duration, interval, style) {
+  const gap = interval - duration;
+  const isShortNote =
+    gap >= MIN_PLAYED_REST &&
+    duration / interval < style.gate * REST_GATE_FACTOR;
+  const minGate = style.gate - OUTLIER_DEVIATION_COUNT * style.gateDeviation;
+  const isOutlierGap =
+    gap >= MIN_OUTLIER_GAP && duration < (interval - MIN_PLAYED_REST) * minGate;
   return (
-    interval - duration >= MIN_PLAYED_REST &&
     interval > style.interval * REST_INTERVAL_FACTOR &&
-    duration / interval < style.gate * REST_GATE_FACTOR
+    (isShortNote || isOutlierGap)
   );
 }
 
