@@ -20,20 +20,28 @@ export function* extractMelody(notes, timing) {
 
 function* selectTopLine(notes, { isChord, isHeld }) {
   const line = [notes[0]];
+  // A stack of the notes of `line` that may still sound, with the highest on top.
+  const heldNotes = [notes[0]];
   let isMonophonic = true;
   for (let index = 1; index < notes.length; index++) {
     const note = notes[index];
-    const topNote = line[line.length - 1];
-    if (isChord(topNote, note)) {
-      isMonophonic = isMonophonic && note.pitch === topNote.pitch;
-      line[line.length - 1] = selectTopNote(topNote, note);
-    } else if (isHeld(topNote, note)) {
-      isMonophonic = false;
-      if (note.pitch >= topNote.pitch) {
-        line.push(note);
+    const previous = line[line.length - 1];
+    if (isChord(previous, note)) {
+      isMonophonic = isMonophonic && note.pitch === previous.pitch;
+      if (isAbove(note, previous)) {
+        line[line.length - 1] = note;
+        heldNotes.splice(-1, 1, note);
       }
     } else {
-      line.push(note);
+      while (heldNotes.length > 0 && !isHeld(heldNotes.at(-1), note)) {
+        heldNotes.pop();
+      }
+      const heldNote = heldNotes.at(-1);
+      isMonophonic = isMonophonic && !heldNote;
+      if (!heldNote || isAbove(note, heldNote)) {
+        line.push(note);
+        heldNotes.push(note);
+      }
     }
     if (index % NOTES_PER_STEP === 0) {
       yield index / notes.length;
@@ -42,10 +50,9 @@ function* selectTopLine(notes, { isChord, isHeld }) {
   return { line, isMonophonic };
 }
 
-/** The higher of two notes, or the longer at a unison. */
-function selectTopNote(first, second) {
-  const difference = second.pitch - first.pitch || second.end - first.end;
-  return difference > 0 ? second : first;
+/** Whether `note` is higher than `other`, or ends later at a unison. */
+function isAbove(note, other) {
+  return (note.pitch - other.pitch || note.end - other.end) > 0;
 }
 
 function* insertRests(line, { createRestDetector }) {

@@ -80,6 +80,8 @@ test.each([
   ['007', '007'],
   ['小星星', '小星星'],
   ['Untitled score', 'tune'],
+  ['Untitled Score', 'tune'],
+  ['Flow 1', 'tune'],
   ['', 'tune'],
 ])(
   'the work title "%s" gives the title "%s"',

@@ -93,6 +93,51 @@ test('skips a second voice under a held note', async () => {
   expect(await readSourceNotes(bytes)).toBe('A4 G4');
 });
 
+test.each([
+  ['meets', 'E4 G4 E4 C4', 'G4'],
+  ['crosses', 'E4 C5 E4 C4', 'G4 C5'],
+])(
+  'skips the lower notes of a second voice after it %s a held note',
+  async (_, secondVoice, expectedNotes) => {
+    const bytes = buildMusicXml(
+      buildNoteXml('G4', { duration: 4 }) +
+        buildMoveXml('backup', 4) +
+        buildLineXml(secondVoice),
+    );
+    expect(await readSourceNotes(bytes)).toBe(expectedNotes);
+  },
+);
+
+test('merges a tie whose pitch a second voice has played meanwhile', async () => {
+  const bytes = buildMusicXml(
+    buildNoteXml('F4', { duration: 3 }) +
+      buildMoveXml('backup', 3) +
+      buildLineXml('D4 F4 D4'),
+    buildNoteXml('F4', { suffix: '<tie type="stop"/>' }) + buildNoteXml('E4'),
+  );
+  expect(await readSourceNotes(bytes)).toBe('F4 E4');
+});
+
+test('transposes a key that precedes <transpose> in separate attributes', async () => {
+  const bytes = buildMusicXml(
+    buildKeyXml(2, 'minor') +
+      '<attributes><transpose><chromatic>-2</chromatic></transpose></attributes>' +
+      buildLineXml('D5 C#5 B4'),
+  );
+  expect(await importBytes(bytes)).toMatchObject({
+    detectedTonic: 9,
+    detectedMode: 'aeolian',
+  });
+});
+
+test('keeps the notes between processing instructions that hold apostrophes', async () => {
+  const instruction = "<?Exporter Unknown text style 8' stop?>";
+  const bytes = buildMusicXml(
+    instruction + buildLineXml('F4 E4') + instruction + buildNoteXml('D4'),
+  );
+  expect(await readSourceNotes(bytes)).toBe('F4 E4 D4');
+});
+
 test('gives the sounding notes and key of a B♭ bass clarinet', async () => {
   const attributes = buildKeyXml(0, 'major').replace(
     '</key>',

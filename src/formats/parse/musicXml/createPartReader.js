@@ -34,9 +34,10 @@ export function createPartReader() {
     conversions: new Set(),
     hasPercussion: false,
   };
-  const latestNotesByPitch = new Map();
+  const lastEndingNotesByPitch = new Map();
   const clefSignsByStaff = new Map();
   let transposition = NO_TRANSPOSITION;
+  let keyNodes = null;
   let divisionsPerBeat = 1;
   let measureStart = 0;
   let measureEnd = 0;
@@ -64,17 +65,27 @@ export function createPartReader() {
     measureEnd = Math.max(measureEnd, time);
   }
 
+  /** The sounding key depends on `<key>` and `<transpose>`, which may be in separate `<attributes>`. */
+  function updateKeySignature() {
+    if (!keyNodes) {
+      return;
+    }
+    if (part.keySignatures.at(-1)?.start === time) {
+      part.keySignatures.pop();
+    }
+    const signature = readKeySignature(keyNodes, transposition);
+    part.keySignatures.push({ start: time, ...signature });
+  }
+
   function readAttributes(nodes) {
     divisionsPerBeat = getNumber(nodes, 'divisions', divisionsPerBeat);
+    if (hasElement(nodes, 'key')) {
+      keyNodes = getChildren(nodes, 'key');
+      updateKeySignature();
+    }
     if (hasElement(nodes, 'transpose')) {
       transposition = readTransposition(getChildren(nodes, 'transpose'));
-    }
-    if (hasElement(nodes, 'key')) {
-      const signature = readKeySignature(
-        getChildren(nodes, 'key'),
-        transposition,
-      );
-      part.keySignatures.push({ start: time, ...signature });
+      updateKeySignature();
     }
     for (const { attributes, children } of findElements(nodes, 'clef')) {
       clefSignsByStaff.set(attributes.number ?? '1', getText(children, 'sign'));
@@ -126,14 +137,16 @@ export function createPartReader() {
   function flushMeasureNotes() {
     measureNotes.sort((first, second) => first.note.start - second.note.start);
     for (const { note, nodes } of measureNotes) {
-      const previous = latestNotesByPitch.get(note.pitch);
+      const previous = lastEndingNotesByPitch.get(note.pitch);
       const isAdjacent =
         previous && note.start - previous.end <= TIME_TOLERANCE;
       if (isAdjacent && hasTieStop(nodes)) {
         previous.end = Math.max(previous.end, note.end);
       } else {
         part.notes.push(note);
-        latestNotesByPitch.set(note.pitch, note);
+        if (!previous || note.end >= previous.end) {
+          lastEndingNotesByPitch.set(note.pitch, note);
+        }
       }
     }
     measureNotes = [];

@@ -14,8 +14,8 @@ import {
 
 const SPLIT_PROGRESS = 0.05;
 
-/** What notation programs write for a score that was never named. */
-const PLACEHOLDER_TITLES = ['', 'Title', 'Untitled score'];
+/** What notation programs write for a score that was never named, in lower case. */
+const PLACEHOLDER_TITLES = ['', 'title', 'untitled score', 'flow 1'];
 
 /**
  * Reads a partwise or timewise MusicXML document.
@@ -113,6 +113,6 @@ function readTitle(scoreNodes) {
   return (
     titles
       .map(normalizeTitle)
-      .find(title => !PLACEHOLDER_TITLES.includes(title)) ?? ''
+      .find(title => !PLACEHOLDER_TITLES.includes(title.toLowerCase())) ?? ''
   );
 }

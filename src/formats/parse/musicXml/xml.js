@@ -11,9 +11,14 @@ const parser = new XMLParser({
   jPath: false,
 });
 
+/** fast-xml-parser takes an apostrophe in one of these for a quote, and skips to the next one. */
+const PROCESSING_INSTRUCTIONS = /<\?[^<>]*\?>/g;
+
 /** The top-level nodes of `text`. Throws an `ImportError` unless it is well-formed XML. */
 export function parseXml(text) {
-  return callDecoder(() => parser.parse(text, true));
+  return callDecoder(() =>
+    parser.parse(text.replace(PROCESSING_INSTRUCTIONS, ''), true),
+  );
 }
 
 /** The elements named `tagName` among `nodes`, as `{ attributes, children }`. */
