@@ -8,7 +8,7 @@ export const MAX_SCORE_MEGABYTES = 25;
 export const MAX_SCORE_BYTE_COUNT = MAX_SCORE_MEGABYTES * BYTES_PER_MEGABYTE;
 
 /** The error `code` of each `reason`. */
-export const ERROR_CODES = {
+const ERROR_CODES = {
   accessFailed: 'unreadable',
   emptyFile: 'unreadable',
   unknownFormat: 'unreadable',

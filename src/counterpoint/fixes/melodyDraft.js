@@ -27,7 +27,7 @@ export function createDraft(project) {
 }
 
 /** The steps of a draft's notes, without its rests. */
-export function getSoundingSteps(draft) {
+function getSoundingSteps(draft) {
   return draft.map(slot => slot.step).filter(step => step !== null);
 }
 
