@@ -1,5 +1,7 @@
 import * as v from 'valibot';
+import { createKey, isPitchInScale } from '../music/key';
 import { MAX_SLOT_COUNT, isPitchInRange } from '../music/limits';
+import { getPitches } from '../music/line';
 import {
   MODE_SCHEMA,
   POSITION_SCHEMA,
@@ -56,6 +58,12 @@ function hasEntryPerSlot({ melody, pinnedPitches, practicePitches }) {
   );
 }
 
+function isMelodyInScale(project) {
+  const key = createKey(project);
+  const pitches = [...new Set(getPitches(project.melody))];
+  return pitches.every(pitch => pitch === null || isPitchInScale(key, pitch));
+}
+
 const PROJECT_FILE_SCHEMA = v.pipe(
   v.object({
     formatVersion: v.literal(FORMAT_VERSION),
@@ -84,6 +92,10 @@ const PROJECT_FILE_SCHEMA = v.pipe(
     pinnedPitches: v.optional(v.array(PITCH_SCHEMA)),
     practicePitches: v.optional(v.array(PITCH_SCHEMA)),
   }),
+  v.check(
+    isMelodyInScale,
+    'melody has a pitch outside the scale of tonic and mode.',
+  ),
   v.check(
     hasEntryPerSlot,
     'pinnedPitches or practicePitches differs in length from melody.',

@@ -33,6 +33,7 @@ test.each([
   ['a title of 61 characters', { title: 'a'.repeat(61) }],
   ['an invalid timestamp', { updatedAt: 'yesterday' }],
   ['an unknown mode', { mode: 'minor' }],
+  ['a melody outside its scale', { melody: createSlots([61]) }],
   ['tonic 12', { tonic: 12 }],
   ['a dial of 101', { consonanceDial: 101 }],
   ['a tempo of 39', { tempoBpm: 39 }],
