@@ -82,7 +82,7 @@ defineEditorScreen('choose-pin', page =>
 defineEditorScreen('dials', page => openSheetIfPresent(page, 'Dials'));
 
 defineEditorScreen('conflicting-pins', async page => {
-  await chooseFromColumnMenu(page, 'Keep E5 here');
+  await chooseFromColumnMenu(page, 'Pin E5 here');
   await typeNotes(page, FUX_MELODY.replace('E4', 'D4'));
   await showFixes(page);
 });

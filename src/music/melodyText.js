@@ -10,7 +10,7 @@ import {
 import { MIN_PITCH } from './limits';
 import { getPitches, getSoundingIndexes, resizeLine } from './line';
 import { createTextError, parseLineText } from './lineText';
-import { formatNoteName, formatPitchClassName } from './note';
+import { formatNoteName } from './note';
 
 /** Whether slot `index` holds a raised 7th whose diatonic pitch is within range. */
 function isRaisedAt(key, pitches, index) {
@@ -70,7 +70,7 @@ function createOutOfScaleError(key, token) {
   const noteName = formatNoteName(token.note);
   const message = isRaisedLeadingPitch(key, token.note.pitch)
     ? `In ${formatKeyName(key)}, ${noteName} fits only just before the closing ${formatTonicName(key)}.`
-    : `${noteName} is not in ${formatKeyName(key)}, which has ${formatPitchClassName(getScaleNote(key, token.note.step))}.`;
+    : `${noteName} is not in ${formatKeyName(key)}. Try ${formatNoteName(getScaleNote(key, token.note.step))}.`;
   return createTextError('outOfScale', token, message);
 }
 

@@ -21,7 +21,10 @@ export async function renderApp(overrides) {
     ...overrides,
   };
   render(<App dependencies={dependencies} />);
-  await screen.findByRole('tab', { name: 'Projects' });
+  await screen.findByRole('tab', {
+    name: 'Projects',
+    includeHiddenElements: true,
+  });
   await act(async () => {});
   return dependencies;
 }

@@ -8,6 +8,9 @@ import { TONE_ICONS } from './toneIcons';
 
 const VISIBLE_DURATION_MS = 5000;
 
+/** Keeps a toast off the buttons of a screen's header. */
+const HEADER_CLEARANCE = 68;
+
 const TOAST_CONFIG = {
   themed: ({ text1, text2, props }) =>
     text1 ? (
@@ -22,7 +25,7 @@ export function ToastHost() {
     <Toast
       config={TOAST_CONFIG}
       type="themed"
-      topOffset={insets.top + 12}
+      topOffset={insets.top + HEADER_CLEARANCE}
       visibilityTime={VISIBLE_DURATION_MS}
     />
   );

@@ -13,8 +13,9 @@ import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { createProject } from '../../project/createProject';
 import { TypeEntryProvider } from './entry/TypeEntryContext';
 import { EditorHeader } from './header/EditorHeader';
+import { BottomBar } from './layout/BottomBar';
 import { CardRow } from './layout/CardRow';
-import { BottomBar, SideBar } from './layout/ControlBars';
+import { SideBar } from './layout/SideBar';
 import { SidePanel } from './layout/SidePanel';
 import { Workspace } from './layout/Workspace';
 import { getEditorLayout } from './layout/getEditorLayout';
@@ -28,6 +29,9 @@ const PANE_OPTIONS = [
 
 /** System bars, and the bar that iPadOS shows with a hardware keyboard, are lower than this. */
 const MIN_SOFT_KEYBOARD_HEIGHT = 140;
+
+/** With less room above the keyboard, the header gives way to the field and the notation. */
+const MIN_TYPING_HEIGHT_WITH_HEADER = 380;
 
 /** Edits the stored project `route.params.projectId`, or a new one if there is no such parameter. */
 export function EditorScreen({ route, navigation }) {
@@ -57,6 +61,9 @@ function Editor({ projectId, onBack }) {
   const isKeyboardUp =
     visibleSize.height > 0 &&
     windowSize.height - visibleSize.height >= MIN_SOFT_KEYBOARD_HEIGHT;
+  const hasHeader =
+    !(isKeyboardUp && model.isTyping) ||
+    visibleSize.height >= MIN_TYPING_HEIGHT_WITH_HEADER;
   const hasBottomBar = arrangement === 'cardRow' || arrangement === 'bottomBar';
   const safeEdges =
     hasBottomBar || isKeyboardUp
@@ -66,7 +73,7 @@ function Editor({ projectId, onBack }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View testID="editor" onLayout={handleLayout} style={styles.fill}>
-        {!(isKeyboardUp && layout.hasPaneSwitch) && (
+        {hasHeader && (
           <EditorHeader model={model} layout={layout} onBack={onBack}>
             {layout.hasPaneSwitch && (
               <SegmentedControl
@@ -108,7 +115,7 @@ function Editor({ projectId, onBack }) {
         {hasBottomBar && !isKeyboardUp && (
           <BottomBar model={model} hasResult={arrangement === 'bottomBar'} />
         )}
-        {layout.hasPanelSheets && model.panel && (
+        {arrangement === 'bottomBar' && model.panel && (
           <PanelSheet key={model.panel} model={model} />
         )}
       </View>

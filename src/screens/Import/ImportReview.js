@@ -60,8 +60,8 @@ export function ImportReview({
         />
       )}
       <NonShrinkingView key={result.chosenPart}>
-        <PreviewCard result={result} />
         <WarningList warnings={result.warnings} />
+        <PreviewCard result={result} />
       </NonShrinkingView>
     </>
   );

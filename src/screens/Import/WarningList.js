@@ -31,7 +31,7 @@ function buildStyles(palette) {
       backgroundColor: palette.tints.warning,
       borderRadius: RADII.control,
       gap: 6,
-      marginTop: 12,
+      marginBottom: 12,
       padding: 12,
     },
     row: { flexDirection: 'row', gap: 8 },

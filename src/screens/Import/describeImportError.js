@@ -15,8 +15,7 @@ const CAUSES = {
   emptyFile: 'It is empty. Download or export it again.',
   unknownFormat:
     'It is not MIDI or MusicXML. Export the music as a .mid, .musicxml or .mxl file.',
-  truncated:
-    'Its end is missing, as after an interrupted download. Download or export it again.',
+  truncated: 'The file is incomplete. Download or export it again.',
   malformed:
     'Its contents are damaged. Export it again from the program that made it.',
   missingScore:

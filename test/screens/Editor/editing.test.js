@@ -53,7 +53,7 @@ test('setting a note sounds it', async () => {
 test.each([
   ['Insert slot before', 'D4 - F4 E4 D4'],
   ['Insert slot after', 'D4 F4 - E4 D4'],
-  ['Delete slot', 'D4 E4 D4'],
+  ['Delete slot 2', 'D4 E4 D4'],
 ])('"%s" in the menu of column 2 gives %s', async (itemLabel, expectedText) => {
   await openMelody('D4 F4 E4 D4');
   await pressNamed('Slot 2 menu');

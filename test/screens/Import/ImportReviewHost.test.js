@@ -72,7 +72,7 @@ test('an error names its cause, and another file can be chosen', async () => {
   expect(
     await screen.findByText('This file could not be read'),
   ).toBeOnTheScreen();
-  expect(screen.getByText(/Its end is missing/)).toBeOnTheScreen();
+  expect(screen.getByText(/The file is incomplete/)).toBeOnTheScreen();
 
   fileSource.queuePickedFile(bassFile);
   await pressControl('button', 'Choose another file');

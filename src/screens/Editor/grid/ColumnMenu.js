@@ -25,7 +25,7 @@ function buildPinItems({ editor, slotIndex, onChoosePin }) {
   return [
     counterPitch &&
       !isPinned && {
-        label: `Keep ${formatPitchName(project, counterPitch)} here`,
+        label: `Pin ${formatPitchName(project, counterPitch)} here`,
         icon: Pin,
         onPress: () => dispatchEdit(createPinEdit(slotIndex, counterPitch)),
       },
@@ -66,7 +66,7 @@ function buildSlotItems({ editor, slotIndex }) {
       onPress: () => insertSlotAt(slotIndex + 1),
     },
     {
-      label: 'Delete slot',
+      label: `Delete slot ${slotIndex + 1}`,
       icon: Trash,
       isDestructive: true,
       disabled: slotCount === 1,

@@ -11,7 +11,7 @@ function formatColumnLabel(slotIndex, melodyNote, counterNote, isPinned) {
     `Note ${slotIndex + 1}`,
     melodyNote ? formatNoteName(melodyNote) : 'rest',
   ];
-  if (counterNote) {
+  if (melodyNote && counterNote) {
     parts.push(
       `counter ${formatNoteName(counterNote)}`,
       formatIntervalName(melodyNote, counterNote),
@@ -29,7 +29,8 @@ function getOverflowEdge(note, { lowStep, highStep }) {
 
 /** One `GridColumn` for each slot. `editedNotes` is the voice that accessibility actions change. */
 export function GridColumns({
-  voices,
+  melodyNotes,
+  counterNotes,
   editedNotes,
   pinnedPitches,
   visibleRange,
@@ -37,7 +38,6 @@ export function GridColumns({
   scrollX,
   onAction,
 }) {
-  const { melodyNotes, counterNotes } = voices;
   const writtenSlotCount = trimTrailingRests(melodyNotes).length;
   return (
     <ScrolledLayer

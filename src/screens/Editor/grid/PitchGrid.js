@@ -45,7 +45,8 @@ export const PitchGrid = memo(function PitchGrid({
       : voices.counterNotes;
 
   const suggestedNotes = suggestions.map(suggestion => suggestion.note);
-  const practiceNotes = isPractice ? counterNotes : [];
+  const userCounterNotes =
+    isPractice || voices.counterPitches === null ? counterNotes : [];
   const rows = useGridRows({
     projectFields,
     notes: [...melodyNotes, ...counterNotes, ...suggestedNotes],
@@ -53,7 +54,7 @@ export const PitchGrid = memo(function PitchGrid({
       projectFields,
       melodyNotes,
       counterNotes,
-      priorityNotes: suggestions.length > 0 ? suggestedNotes : practiceNotes,
+      priorityNotes: suggestions.length > 0 ? suggestedNotes : userCounterNotes,
     }),
     viewportHeight: viewport.height,
     isScrollLocked: isScrollLocked && suggestions.length === 0,
@@ -102,7 +103,8 @@ export const PitchGrid = memo(function PitchGrid({
             style={styles.surface}
           >
             <GridColumns
-              voices={voices}
+              melodyNotes={melodyNotes}
+              counterNotes={counterNotes}
               editedNotes={input.editedNotes}
               pinnedPitches={pinnedPitches}
               visibleRange={rows.visibleRange}

@@ -51,7 +51,7 @@ export function getGridFrame({
   };
 }
 
-/** The scroll offset, at the top of a row, that centers a frame as far as its priority range allows. */
+/** The scroll offset that centers a frame as far as its priority range allows. */
 export function getFramedOffset(
   { fullRange, priorityRange },
   viewportHeight,
@@ -61,10 +61,9 @@ export function getFramedOffset(
   const centeredTopStep = Math.round(
     (fullRange.lowStep + fullRange.highStep + rowCount - 1) / 2,
   );
-  const topStep = clamp(
-    centeredTopStep,
-    priorityRange.highStep,
-    priorityRange.lowStep + rowCount - 1,
+  return clamp(
+    getRowTop(centeredTopStep, rowHeight),
+    getRowTop(priorityRange.lowStep - 1, rowHeight) - viewportHeight,
+    getRowTop(priorityRange.highStep, rowHeight),
   );
-  return getRowTop(topStep, rowHeight);
 }

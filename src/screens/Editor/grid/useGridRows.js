@@ -79,8 +79,9 @@ export function useGridRows({
   });
   const visibleRange = useVisibleRange(yAxis.offset, viewportHeight, rowHeight);
 
-  const frameTop = getRowTop(frame.fullRange.highStep, rowHeight);
-  const frameBottom = getRowTop(frame.fullRange.lowStep - 1, rowHeight);
+  // The frame includes one free row at each end.
+  const frameTop = getRowTop(frame.fullRange.highStep + 1, rowHeight);
+  const frameBottom = getRowTop(frame.fullRange.lowStep - 2, rowHeight);
   const framedOffset = getFramedOffset(frame, viewportHeight, rowHeight);
   const jumpToFrame = useStableCallback(() => yAxis.jumpTo(framedOffset));
   const revealFrame = useStableCallback(() => {

@@ -2,7 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { DialCard } from '../dials/DialCard';
 import { OptionCard } from '../options/OptionCard';
 import { PanelCard } from '../panels/PanelCard';
-import { isOptionPanel } from '../panels/panelDefinitions';
+import { PANELS, isOptionPanel } from '../panels/panelDefinitions';
+import { PracticeActions } from '../practice/PracticeActions';
+import { PracticeFindings, PracticeStatus } from '../practice/PracticePanel';
 
 /** The cards below the workspace of a portrait tablet. Explain and Browse replace the dials. */
 export function CardRow({ model }) {
@@ -10,7 +12,13 @@ export function CardRow({ model }) {
   if (practice) {
     return (
       <View style={styles.row}>
-        <PanelCard model={model} panel="practice" />
+        <PanelCard
+          model={model}
+          title={PANELS.practice.title}
+          Content={PracticeStatus}
+          Footer={PracticeActions}
+        />
+        <PanelCard model={model} title="Review" Content={PracticeFindings} />
       </View>
     );
   }
@@ -19,7 +27,7 @@ export function CardRow({ model }) {
       <OptionCard model={model} style={styles.half} />
       <View style={styles.half}>
         {isOptionPanel(panel) ? (
-          <PanelCard model={model} panel={panel} />
+          <PanelCard model={model} {...PANELS[panel]} isClosable />
         ) : (
           <DialCard model={model} style={styles.half} />
         )}
@@ -29,6 +37,6 @@ export function CardRow({ model }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, height: '26%', minHeight: 240 },
+  row: { flexDirection: 'row', gap: 12, height: '27%', minHeight: 240 },
   half: { flex: 1 },
 });

@@ -4,8 +4,9 @@ import { DialCard } from '../dials/DialCard';
 import { OptionCard } from '../options/OptionCard';
 import { OptionStepper } from '../options/OptionStepper';
 import { PanelCard } from '../panels/PanelCard';
-import { isOptionPanel } from '../panels/panelDefinitions';
+import { PANELS, isOptionPanel } from '../panels/panelDefinitions';
 import { ActivitySwitch } from '../practice/ActivitySwitch';
+import { PracticeActions } from '../practice/PracticeActions';
 import { TransportBar } from '../transport/TransportBar';
 import { TransportCard } from '../transport/TransportCard';
 
@@ -18,11 +19,7 @@ export function SidePanel({ model, layout, isKeyboardUp }) {
   return (
     <View style={[styles.panel, isTall && styles.tallPanel]}>
       {!isKeyboardUp && <ActivitySwitch model={model} isOnScreen />}
-      <SidePanelCards
-        model={model}
-        hasRatios={isTall}
-        hasDials={!isKeyboardUp}
-      />
+      <SidePanelCards model={model} isTall={isTall} hasDials={!isKeyboardUp} />
       {!isKeyboardUp && (
         <Transport
           playback={model.playback}
@@ -33,10 +30,12 @@ export function SidePanel({ model, layout, isKeyboardUp }) {
   );
 }
 
-function SidePanelCards({ model, hasRatios, hasDials }) {
+function SidePanelCards({ model, isTall, hasDials }) {
   const { editor, practice, panel, setPanel } = model;
   if (practice) {
-    return <PanelCard model={model} panel="practice" />;
+    return (
+      <PanelCard model={model} {...PANELS.practice} Footer={PracticeActions} />
+    );
   }
   if (isOptionPanel(panel)) {
     return (
@@ -44,17 +43,13 @@ function SidePanelCards({ model, hasRatios, hasDials }) {
         <Card style={styles.compactCard}>
           <OptionStepper editor={editor} onBrowse={() => setPanel('browse')} />
         </Card>
-        <PanelCard model={model} panel={panel} />
+        <PanelCard model={model} {...PANELS[panel]} isClosable />
       </>
     );
   }
   return (
     <>
-      <OptionCard
-        model={model}
-        hasRatios={hasRatios}
-        style={styles.optionCard}
-      />
+      <OptionCard model={model} isTall={isTall} style={styles.optionCard} />
       {hasDials && <DialCard model={model} style={styles.dialCard} />}
     </>
   );

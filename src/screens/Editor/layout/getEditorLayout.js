@@ -7,7 +7,6 @@ import { MAX_FONT_SCALE } from '../../../theme/textVariants';
  * @property {'sidePanel' | 'cardRow' | 'bottomBar' | 'sideBar'} arrangement Where the option and transport controls are.
  * @property {'firstRow' | 'secondRow' | 'sheet'} keyControlsLocation
  * @property {boolean} hasPaneSwitch The grid and the notation are shown one at a time.
- * @property {boolean} hasPanelSheets Panels open as sheets, not in cards.
  * @property {boolean} hasTallSidePanel
  * @property {boolean} hasHeaderActivitySwitch
  * @property {boolean} hasExportLabel
@@ -22,7 +21,7 @@ const CARD_ROW_MIN_HEIGHT = 900;
 const TALL_SIDE_PANEL_MIN_HEIGHT = 760;
 
 const NOTATION_HEIGHT_RATIOS = {
-  sidePanel: 0.25,
+  sidePanel: 0.24,
   cardRow: 0.17,
   bottomBar: 0.19,
   sideBar: 0.55,
@@ -65,8 +64,7 @@ export function getEditorLayout({ width, height, fontScale }) {
   const spareWidth = width - KEY_CONTROLS_WIDTH * textScale;
   const keyControlsLocation = getKeyControlsLocation(arrangement, spareWidth);
   const hasPaneSwitch = height < BOTH_PANES_MIN_HEIGHT;
-  const hasPanelSheets =
-    arrangement === 'bottomBar' || arrangement === 'sideBar';
+  const isCompact = arrangement === 'bottomBar' || arrangement === 'sideBar';
   const isFirstRowFull =
     keyControlsLocation === 'firstRow' &&
     spareWidth < TITLE_AND_BUTTONS_WIDTH + EXPORT_LABEL_WIDTH;
@@ -74,19 +72,18 @@ export function getEditorLayout({ width, height, fontScale }) {
     arrangement,
     keyControlsLocation,
     hasPaneSwitch,
-    hasPanelSheets,
     hasTallSidePanel: height >= TALL_SIDE_PANEL_MIN_HEIGHT * textScale,
     hasHeaderActivitySwitch:
       arrangement !== 'sidePanel' &&
       width >=
         TABLET_MIN_WIDTH + (hasPaneSwitch ? SWITCH_WIDTH * textScale : 0),
-    hasExportLabel: !hasPanelSheets && !isFirstRowFull,
+    hasExportLabel: !isCompact && !isFirstRowFull,
     isNarrow: width < TABLET_MIN_WIDTH,
     notationHeight: clamp(
       Math.round(height * NOTATION_HEIGHT_RATIOS[arrangement]),
       MIN_NOTATION_HEIGHT,
       MAX_NOTATION_HEIGHT,
     ),
-    gap: hasPanelSheets ? 8 : 12,
+    gap: isCompact ? 8 : 12,
   };
 }

@@ -33,6 +33,6 @@ export function FailureReason({ editor, isCompact = false }) {
 
 const styles = StyleSheet.create({
   reason: { alignItems: 'flex-start', gap: 6 },
-  compactReason: { alignItems: 'flex-start', flex: 1, gap: 2 },
+  compactReason: { alignItems: 'flex-start', gap: 2 },
   detail: { alignSelf: 'stretch' },
 });

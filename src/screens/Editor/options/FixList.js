@@ -41,7 +41,7 @@ export function FixList({ editor }) {
           message="No single change fixes this. Try smaller leaps in the highlighted notes."
         />
       )}
-      {query.value?.map(fix => {
+      {query.value?.map((fix, index) => {
         const { title, detail } = describeFix(editor.project, fix);
         return (
           <ListRow
@@ -50,7 +50,7 @@ export function FixList({ editor }) {
             icon={FIX_ICONS[fix.fixType]}
             title={title}
             description={detail}
-            hasDivider
+            hasDivider={index > 0}
             onPress={() =>
               editor.dispatchEdit({ type: 'applyFix', fields: fix.changes })
             }

@@ -56,7 +56,11 @@ function OptionBarStatus({ model: { editor, setPanel } }) {
         </View>
       );
     default:
-      return <FailureReason editor={editor} isCompact />;
+      return (
+        <View style={styles.status}>
+          <FailureReason editor={editor} isCompact />
+        </View>
+      );
   }
 }
 

@@ -6,15 +6,14 @@ import { Card } from '../../../components/common/Card';
 import { ThemedText } from '../../../components/common/ThemedText';
 import { formatSolutionCount } from '../../../explain/describeOptions';
 import { CardHeading } from '../panels/CardHeading';
+import { FailureHelp } from './FailureHelp';
 import { FailureReason } from './FailureReason';
-import { FixList } from './FixList';
-import { MelodyChecklist } from './MelodyChecklist';
 import { OptionRatios } from './OptionRatios';
 import { OptionStepper } from './OptionStepper';
 import { SolverStatus } from './SolverStatus';
 
 /** The solver's result as a card: the selected option, or the reason and its fixes. */
-export function OptionCard({ model, hasRatios = true, style }) {
+export function OptionCard({ model, isTall = true, style }) {
   const { displayStatus, solution } = model.editor;
   return (
     <Card isFlush style={style}>
@@ -26,33 +25,38 @@ export function OptionCard({ model, hasRatios = true, style }) {
             </ThemedText>
           )}
         </CardHeading>
-        <OptionCardBody model={model} hasRatios={hasRatios} />
+        <OptionCardBody model={model} isTall={isTall} />
       </ScrollView>
     </Card>
   );
 }
 
-function OptionCardBody({ model: { editor, setPanel }, hasRatios }) {
-  const { displayStatus, solution, option, isEndingUnfinished } = editor;
+function OptionCardBody({ model: { editor, setPanel }, isTall }) {
+  const { displayStatus, solution, option } = editor;
   if (displayStatus === 'solving' || displayStatus === 'failed') {
-    return <SolverStatus editor={editor} />;
+    return (
+      <>
+        <SolverStatus editor={editor} />
+        <ThemedText variant="caption" color="secondaryText">
+          {displayStatus === 'failed'
+            ? 'The search stopped before it finished. Your melody is safe.'
+            : 'Discant is ranking every valid line. You can keep editing.'}
+        </ThemedText>
+      </>
+    );
   }
   if (displayStatus !== 'solved') {
     return (
       <>
-        <FailureReason editor={editor} />
-        {displayStatus === 'tooShort' || isEndingUnfinished ? (
-          <MelodyChecklist project={solution.project} />
-        ) : (
-          <FixList editor={editor} />
-        )}
+        <FailureReason editor={editor} isCompact={!isTall} />
+        <FailureHelp editor={editor} />
       </>
     );
   }
   return (
     <View style={styles.solved}>
       <OptionStepper editor={editor} onBrowse={() => setPanel('browse')} />
-      {hasRatios && (
+      {isTall && (
         <OptionRatios project={solution.project} pitches={option.pitches} />
       )}
       <View style={styles.buttons}>

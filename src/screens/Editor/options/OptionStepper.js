@@ -1,9 +1,11 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/common/IconButton';
 import { ThemedText } from '../../../components/common/ThemedText';
 import { Touchable } from '../../../components/common/Touchable';
+import { usePalette } from '../../../context/AppearanceContext';
 import { formatOptionPosition } from '../../../explain/describeOptions';
 import { formatScore } from '../../../explain/phrases';
 import { getModulo } from '../../../music/math';
@@ -11,6 +13,7 @@ import { TOUCH_SIZE } from '../../../theme/metrics';
 
 /** "Option n of N" with its score, between arrows that wrap around. Tapping it calls `onBrowse`. */
 export function OptionStepper({ editor, onBrowse, style }) {
+  const palette = usePalette();
   const { option, solution, selectOption } = editor;
   const { options, isBudgetExhausted } = solution;
   const selectNeighbor = delta =>
@@ -26,6 +29,7 @@ export function OptionStepper({ editor, onBrowse, style }) {
       <IconButton
         label="Previous option"
         icon={ChevronLeft}
+        disabled={options.length === 1}
         onPress={() => selectNeighbor(-1)}
       />
       <Touchable
@@ -38,7 +42,7 @@ export function OptionStepper({ editor, onBrowse, style }) {
         </ThemedText>
         <View style={styles.details}>
           <ThemedText variant="caption" color="secondaryText">
-            Score{' '}
+            {remarks.length === 0 && 'Score '}
             <ThemedText variant="captionStrong">
               {formatScore(option.score)}
             </ThemedText>
@@ -48,11 +52,15 @@ export function OptionStepper({ editor, onBrowse, style }) {
               {remark}
             </ThemedText>
           ))}
+          {remarks.length === 0 && (
+            <ChevronDown size={12} color={palette.secondaryText} />
+          )}
         </View>
       </Touchable>
       <IconButton
         label="Next option"
         icon={ChevronRight}
+        disabled={options.length === 1}
         onPress={() => selectNeighbor(1)}
       />
     </View>
@@ -67,5 +75,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: TOUCH_SIZE,
   },
-  details: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  details: { alignItems: 'center', flexDirection: 'row', gap: 4 },
 });

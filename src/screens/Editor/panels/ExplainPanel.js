@@ -19,8 +19,12 @@ export function ExplainPanel({ model: { findings } }) {
           tone={penalties.length === 0 ? 'success' : 'warning'}
         />
       </View>
-      <FindingList items={penalties} findings={findings} />
-      <FindingList items={satisfiedRules} findings={findings} />
+      <PanelSection>
+        <FindingList
+          items={[...penalties, ...satisfiedRules]}
+          findings={findings}
+        />
+      </PanelSection>
       <StyleNoteList findings={findings} />
       <PanelSection title="How the score adds up">
         {scoreTerms.map(({ title, detail, amount }) => (

@@ -17,14 +17,11 @@ const FINDING_ICONS = {
   accent: Feather,
 };
 
-/** A titled list of `items`, or nothing if it is empty. A tap selects one in `findings` (`useFindings`). */
-export function FindingList({ title, caption, items, findings }) {
+/** The findings `items`. A tap selects one in `findings` (see `useFindings`). */
+export function FindingList({ items, findings }) {
   const palette = usePalette();
-  if (items.length === 0) {
-    return null;
-  }
   return (
-    <PanelSection title={title} caption={caption}>
+    <View>
       {items.map(item => {
         const Icon = FINDING_ICONS[item.tone];
         const selectedStyle = item.id === findings.selectedId && {
@@ -49,19 +46,20 @@ export function FindingList({ title, caption, items, findings }) {
           </Touchable>
         );
       })}
-    </PanelSection>
+    </View>
   );
 }
 
 /** The unscored advice of the explanation in `findings`. */
 export function StyleNoteList({ findings }) {
+  const { styleNotes } = findings.explanation;
+  if (styleNotes.length === 0) {
+    return null;
+  }
   return (
-    <FindingList
-      title="Style notes"
-      caption="Advice, not scored"
-      items={findings.explanation.styleNotes}
-      findings={findings}
-    />
+    <PanelSection title="Style notes" caption="Advice, not scored">
+      <FindingList items={styleNotes} findings={findings} />
+    </PanelSection>
   );
 }
 

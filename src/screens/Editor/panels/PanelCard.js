@@ -3,31 +3,36 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
+import { useStyles } from '../../../hooks/useStyles';
 import { TOUCH_SIZE } from '../../../theme/metrics';
-import { PracticeActions } from '../practice/PracticeActions';
 import { CardHeading } from './CardHeading';
-import { PANELS } from './panelDefinitions';
 
-/** The scrolling card of the Explain, Browse or Practice `panel`. */
-export function PanelCard({ model, panel }) {
-  const { title, Content } = PANELS[panel];
-  const isPractice = panel === 'practice';
+/** A card with scrolling `Content` and an optional `Footer`. Both take the Editor's `model`. */
+export function PanelCard({
+  model,
+  title,
+  Content,
+  Footer,
+  isClosable = false,
+}) {
+  const styles = useStyles(buildStyles);
   return (
     <Card isFlush style={styles.card}>
       <View style={styles.heading}>
         <CardHeading title={title} />
-        {!isPractice && <CloseButton onClose={() => model.setPanel(null)} />}
+        {isClosable && <CloseButton onClose={() => model.setPanel(null)} />}
       </View>
       {/* A new key scrolls back to the top, where a hint or a correction appears. */}
       <ScrollView
-        key={`${panel}:${model.practice?.assistanceKey}`}
+        key={`${title}:${model.practice?.assistanceKey}`}
+        tabIndex={0}
         contentContainerStyle={styles.content}
       >
         <Content model={model} />
       </ScrollView>
-      {isPractice && (
+      {Footer && (
         <View style={styles.footer}>
-          <PracticeActions model={model} />
+          <Footer model={model} />
         </View>
       )}
     </Card>
@@ -41,17 +46,26 @@ function CloseButton({ onClose }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flex: 1 },
-  heading: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    marginTop: 2,
-    minHeight: TOUCH_SIZE,
-    paddingLeft: 16,
-    paddingRight: 2,
-  },
-  content: { paddingBottom: 12, paddingHorizontal: 16 },
-  footer: { flexDirection: 'row', gap: 8, padding: 16, paddingTop: 12 },
-});
+function buildStyles(palette) {
+  return StyleSheet.create({
+    card: { flex: 1 },
+    heading: {
+      alignItems: 'center',
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      marginTop: 2,
+      minHeight: TOUCH_SIZE,
+      paddingLeft: 16,
+      paddingRight: 2,
+    },
+    content: { flexGrow: 1, paddingBottom: 12, paddingHorizontal: 16 },
+    footer: {
+      borderTopColor: palette.border,
+      borderTopWidth: 1,
+      flexDirection: 'row',
+      gap: 8,
+      paddingHorizontal: 12,
+      paddingVertical: 10,
+    },
+  });
+}

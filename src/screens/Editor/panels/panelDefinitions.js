@@ -20,7 +20,7 @@ export const PANELS = {
   explain: { title: 'Why this line works', Content: ExplainPanel },
   browse: { title: 'Browse options', Content: BrowsePanel },
   dials: { title: 'Character', Content: DialPair },
-  fixes: { title: 'Fix the melody', Content: FixPanel },
+  fixes: { title: 'Suggested fixes', Content: FixPanel },
   practice: { title: 'Your counter-line', Content: PracticePanel },
 };
 

@@ -49,7 +49,7 @@ export function PracticeActions({ model: { practice, setIsPractice } }) {
         label="Correct it"
         icon={Wrench}
         variant="tinted"
-        disabled={status === 'valid'}
+        disabled={status === 'valid' || !practice.pitches.some(Boolean)}
         onPress={practice.requestCorrection}
         style={styles.button}
       />

@@ -2,15 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/common/Notice';
 import { ThemedText } from '../../../components/common/ThemedText';
 import { FindingList, StyleNoteList } from '../panels/FindingList';
+import { PanelSection } from '../panels/PanelSection';
 import { QueryStatus } from '../panels/QueryStatus';
 import { PracticeSummary } from './PracticeSummary';
+import { RulePrimer } from './RulePrimer';
 import { ScoreComparison } from './ScoreComparison';
 
 function getGuidance({ status, pitches }, position) {
   const guidance = {
     unsolvable:
       'This melody has no valid counter-line yet. Finish or fix it in Compose first.',
-    broken: 'Tap a rule to see its notes.',
+    broken: 'Tap a rule to see its notes, then redraw them.',
     valid:
       'Well done: this is correct first-species counterpoint. You can play it and export it.',
     incompletable:
@@ -22,46 +24,61 @@ function getGuidance({ status, pitches }, position) {
   return guidance[status];
 }
 
-/** The verdict on the student's line: its status, any hint or correction, and its findings. */
-export function PracticePanel({ model: { editor, practice, findings } }) {
+/** The status of the student's line, with any hint or correction, or its score once it is valid. */
+export function PracticeStatus({ model: { editor, practice } }) {
   const { status, explanation, assistance } = practice;
   return (
-    <View>
-      <View style={styles.status}>
-        <PracticeSummary practice={practice} />
-        {assistance && (
-          <QueryStatus
-            query={assistance.query}
-            pendingLabel="Trying every line…"
-          />
-        )}
-        {assistance?.notice && <Notice {...assistance.notice} />}
-        {!assistance && (
-          <ThemedText variant="caption" color="secondaryText">
-            {getGuidance(practice, editor.project.position)}
-          </ThemedText>
-        )}
-        {status === 'valid' && (
-          <ScoreComparison
-            explanation={explanation}
-            bestOption={editor.solution.options[0]}
-          />
-        )}
-      </View>
-      <FindingList items={explanation.violations} findings={findings} />
-      {status === 'valid' && (
-        <FindingList
-          title="Penalties"
-          items={explanation.penalties}
-          findings={findings}
+    <View style={styles.status}>
+      <PracticeSummary practice={practice} />
+      {assistance && (
+        <QueryStatus
+          query={assistance.query}
+          pendingLabel="Trying every line…"
         />
       )}
-      <StyleNoteList findings={findings} />
+      {assistance?.notice && <Notice {...assistance.notice} />}
+      {!assistance && (
+        <ThemedText variant="caption" color="secondaryText">
+          {getGuidance(practice, editor.project.position)}
+        </ThemedText>
+      )}
+      {status === 'valid' && (
+        <ScoreComparison
+          explanation={explanation}
+          bestOption={editor.solution.options[0]}
+        />
+      )}
+    </View>
+  );
+}
+
+/** The rules that the student's line breaks or meets, its penalties and its style notes. */
+export function PracticeFindings({ model: { editor, practice, findings } }) {
+  const { violations, penalties, satisfiedRules, isValid } =
+    practice.explanation;
+  return (
+    <View>
       <FindingList
-        title="Rules"
-        items={explanation.satisfiedRules}
+        items={isValid ? penalties : violations}
         findings={findings}
       />
+      <FindingList items={satisfiedRules} findings={findings} />
+      {!isValid && violations.length === 0 && (
+        <RulePrimer position={editor.project.position} />
+      )}
+      <StyleNoteList findings={findings} />
+    </View>
+  );
+}
+
+/** The status above the findings. */
+export function PracticePanel({ model }) {
+  return (
+    <View>
+      <PracticeStatus model={model} />
+      <PanelSection>
+        <PracticeFindings model={model} />
+      </PanelSection>
     </View>
   );
 }
