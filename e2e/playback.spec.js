@@ -1,4 +1,5 @@
 import { getButton, openMelody } from './support/appActions';
+import { LONG_MELODY } from './support/editorActions';
 import { expect, test } from './support/fixtures';
 
 test('plays a melody to its end on the audio clock', async ({ page }) => {
@@ -46,4 +47,16 @@ test('the Editor solves while the samples are still loading', async ({
   await sampleRequest;
 
   await expect(getButton(page, 'Export')).toBeEnabled();
+});
+
+test('the grid follows the playhead from the column where it starts', async ({
+  page,
+}) => {
+  await openMelody(page, LONG_MELODY);
+
+  await getButton(page, 'Slot 15 menu').click();
+  await getButton(page, 'Play from here').click();
+
+  await expect(getButton(page, 'Slot 25 menu')).toBeInViewport();
+  await expect(page.getByTestId('playhead').first()).toBeInViewport();
 });

@@ -106,6 +106,12 @@ defineEditorScreen('typing-error', page =>
   page.getByLabel('Melody notes').fill('D4 F#4 E4 D4 G4 F#4 E4 D4'),
 );
 
+defineEditorScreen(
+  'unsaved-typing',
+  page => getButton(page, 'Back').click(),
+  'D4 F#4 E4 D4',
+);
+
 defineEditorScreen('keyboard-up', async page => {
   await page.getByLabel('Melody notes').fill(`${FUX_MELODY} G A4`);
   await simulateKeyboard(page);

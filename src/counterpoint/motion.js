@@ -61,7 +61,7 @@ export function isContrary({ melodyDelta, counterDelta }) {
 }
 
 /** Whether exactly one voice moves. */
-export function isOblique({ melodyDelta, counterDelta }) {
+function isOblique({ melodyDelta, counterDelta }) {
   return isRepeat(melodyDelta) !== isRepeat(counterDelta);
 }
 

@@ -114,6 +114,13 @@ const SlotButtons = memo(function SlotButtons({
 const styles = StyleSheet.create({
   container: { gap: 6, padding: 8 },
   row: { alignItems: 'flex-end', flexDirection: 'row', gap: 8 },
-  error: { alignItems: 'center', flexDirection: 'row', gap: 8, paddingLeft: 8 },
-  message: { flex: 1 },
+  error: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    justifyContent: 'flex-end',
+    paddingLeft: 8,
+  },
+  message: { flexBasis: 200, flexGrow: 1, flexShrink: 1 },
 });

@@ -62,7 +62,7 @@ export function NoteField({ entry, label, placeholder }) {
         onSelectionChange={entry.handleSelectionChange}
         onFocus={() => setIsTyping(true)}
         onBlur={() => setIsTyping(false)}
-        style={[styles.textBox, styles.input]}
+        style={[styles.textBox, styles.input, isCollapsed && styles.invisible]}
       />
       <View
         aria-hidden

@@ -91,7 +91,7 @@ function buildStyles(palette) {
       justifyContent: 'center',
       position: 'absolute',
       right: -6,
-      top: -8,
+      top: -3,
       width: 16,
     },
   });

@@ -3,7 +3,7 @@ import { DialCard } from '../dials/DialCard';
 import { OptionCard } from '../options/OptionCard';
 import { PanelCard } from '../panels/PanelCard';
 import { PANELS, isOptionPanel } from '../panels/panelDefinitions';
-import { PracticeActions } from '../practice/PracticeActions';
+import { getPanelFooter } from '../panels/panelFooters';
 import { PracticeFindings, PracticeStatus } from '../practice/PracticePanel';
 
 /** The cards below the workspace of a portrait tablet. Explain and Browse replace the dials. */
@@ -16,7 +16,7 @@ export function CardRow({ model }) {
           model={model}
           title={PANELS.practice.title}
           Content={PracticeStatus}
-          Footer={PracticeActions}
+          Footer={getPanelFooter(model, 'practice')}
         />
         <PanelCard model={model} title="Review" Content={PracticeFindings} />
       </View>

@@ -5,7 +5,7 @@ import { FailureHelp } from '../options/FailureHelp';
 import { OptionRatios } from '../options/OptionRatios';
 import { PanelCard } from '../panels/PanelCard';
 import { PANELS } from '../panels/panelDefinitions';
-import { PANEL_FOOTERS } from '../panels/panelFooters';
+import { getPanelFooter } from '../panels/panelFooters';
 import { PracticeFindings } from '../practice/PracticePanel';
 import { TransportBar } from '../transport/TransportBar';
 import { ResultBar } from './ResultBar';
@@ -22,7 +22,7 @@ export function SideBar({ model, isKeyboardUp }) {
         <PanelCard
           model={model}
           {...PANELS[panel]}
-          Footer={PANEL_FOOTERS[panel]}
+          Footer={getPanelFooter(model, panel)}
           isClosable
         />
       </View>

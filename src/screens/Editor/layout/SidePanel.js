@@ -5,8 +5,8 @@ import { OptionCard } from '../options/OptionCard';
 import { OptionStepper } from '../options/OptionStepper';
 import { PanelCard } from '../panels/PanelCard';
 import { PANELS, isOptionPanel } from '../panels/panelDefinitions';
+import { getPanelFooter } from '../panels/panelFooters';
 import { ActivitySwitch } from '../practice/ActivitySwitch';
-import { PracticeActions } from '../practice/PracticeActions';
 import { TransportBar } from '../transport/TransportBar';
 import { TransportCard } from '../transport/TransportCard';
 
@@ -15,7 +15,7 @@ import { TransportCard } from '../transport/TransportCard';
  * middle. With the keyboard up it keeps only the result.
  */
 export function SidePanel({ model, layout, isKeyboardUp }) {
-  const isTall = layout.hasTallSidePanel;
+  const isTall = layout.hasTallOptionCard;
   return (
     <View style={[styles.panel, isTall && styles.tallPanel]}>
       {!isKeyboardUp && <ActivitySwitch model={model} isOnScreen />}
@@ -23,7 +23,7 @@ export function SidePanel({ model, layout, isKeyboardUp }) {
       {!isKeyboardUp && (
         <Transport
           playback={model.playback}
-          isCompact={!isTall || model.panel !== null}
+          isCompact={!layout.hasTransportCard || model.panel !== null}
         />
       )}
     </View>
@@ -34,7 +34,11 @@ function SidePanelCards({ model, isTall, hasDials }) {
   const { editor, practice, panel, setPanel } = model;
   if (practice) {
     return (
-      <PanelCard model={model} {...PANELS.practice} Footer={PracticeActions} />
+      <PanelCard
+        model={model}
+        {...PANELS.practice}
+        Footer={getPanelFooter(model, 'practice')}
+      />
     );
   }
   if (isOptionPanel(panel)) {

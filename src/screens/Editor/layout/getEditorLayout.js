@@ -7,7 +7,8 @@ import { MAX_FONT_SCALE } from '../../../theme/textVariants';
  * @property {'sidePanel' | 'cardRow' | 'bottomBar' | 'sideBar'} arrangement Where the option and transport controls are.
  * @property {'firstRow' | 'secondRow' | 'sheet'} keyControlsLocation
  * @property {boolean} hasPaneSwitch The grid and the notation are shown one at a time.
- * @property {boolean} hasTallSidePanel
+ * @property {boolean} hasTallOptionCard
+ * @property {boolean} hasTransportCard
  * @property {boolean} hasHeaderActivitySwitch
  * @property {boolean} hasExportLabel
  * @property {boolean} isNarrow
@@ -18,7 +19,8 @@ import { MAX_FONT_SCALE } from '../../../theme/textVariants';
 const SIDE_PANEL_MIN_WIDTH = 1000;
 const BOTH_PANES_MIN_HEIGHT = 500;
 const CARD_ROW_MIN_HEIGHT = 900;
-const TALL_SIDE_PANEL_MIN_HEIGHT = 760;
+const TALL_OPTION_CARD_MIN_HEIGHT = 690;
+const TRANSPORT_CARD_MIN_HEIGHT = 790;
 
 const NOTATION_HEIGHT_RATIOS = {
   sidePanel: 0.24,
@@ -72,7 +74,8 @@ export function getEditorLayout({ width, height, fontScale }) {
     arrangement,
     keyControlsLocation,
     hasPaneSwitch,
-    hasTallSidePanel: height >= TALL_SIDE_PANEL_MIN_HEIGHT * textScale,
+    hasTallOptionCard: height >= TALL_OPTION_CARD_MIN_HEIGHT,
+    hasTransportCard: height >= TRANSPORT_CARD_MIN_HEIGHT * textScale,
     hasHeaderActivitySwitch:
       arrangement !== 'sidePanel' &&
       width >=

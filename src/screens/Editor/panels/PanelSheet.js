@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { Sheet } from '../../../components/common/Sheet';
 import { PANELS } from './panelDefinitions';
-import { PANEL_FOOTERS } from './panelFooters';
+import { getPanelFooter } from './panelFooters';
 
 /** The rest of the window keeps the grid in view, where the panel's effects show. */
 const CONTENT_HEIGHT_RATIO = 0.36;
@@ -12,7 +12,7 @@ export function PanelSheet({ model }) {
   const { height } = useWindowDimensions();
   const { panel, setPanel } = model;
   const { title, Content } = PANELS[panel];
-  const Footer = PANEL_FOOTERS[panel];
+  const Footer = getPanelFooter(model, panel);
   return (
     <Sheet
       title={title}

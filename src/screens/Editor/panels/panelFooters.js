@@ -17,12 +17,16 @@ function TransportFooter({ model }) {
   return <TransportBar playback={model.playback} />;
 }
 
-/** By panel, the controls that it repeats when it covers the phone's option and transport bars. */
-export const PANEL_FOOTERS = {
+const PANEL_FOOTERS = {
   explain: StepperFooter,
   browse: TransportFooter,
   practice: PracticeActions,
 };
+
+/** The component at the foot of `panel`, if any. A valid practice line needs no hint or correction. */
+export function getPanelFooter({ practice }, panel) {
+  return practice?.status === 'valid' ? null : PANEL_FOOTERS[panel];
+}
 
 const styles = StyleSheet.create({
   stepper: { flex: 1 },
