@@ -21,10 +21,8 @@ export async function renderApp(overrides) {
     ...overrides,
   };
   render(<App dependencies={dependencies} />);
-  await screen.findByRole('tab', {
-    name: 'Projects',
-    includeHiddenElements: true,
-  });
+  // A file that launches the app opens its review over the tabs, which hides them.
+  await screen.findAllByRole('tab', { includeHiddenElements: true });
   await act(async () => {});
   return dependencies;
 }
