@@ -28,8 +28,8 @@ function reportResult({
   console.log(
     `${isPassed ? 'PASS' : 'FAIL'} ${name}: ${passedCount} of ${totalCount}${requirement}`,
   );
-  failures.forEach(failure => console.log(`     ${failure}`));
   if (!isPassed) {
+    failures.forEach(failure => console.log(`     ${failure}`));
     process.exitCode = 1;
   }
 }

@@ -32,7 +32,7 @@ export function useDrawGesture({
   onDrawCells,
 }) {
   const pointRef = useRef(null);
-  const touchCountRef = useRef(1);
+  const isMultiTouchRef = useRef(false);
   const strokeRef = useRef(null);
   const [strokeTip, setStrokeTip] = useState(null);
 
@@ -87,15 +87,22 @@ export function useDrawGesture({
   }, [isDrawing, handleEdgeTimer]);
 
   const gesture = useMemo(() => {
+    // A tap gesture has no maximum pointer count, so it would accept an abandoned two-finger scroll.
+    function detectMultiTouch(event) {
+      isMultiTouchRef.current ||= event.allTouches.length > 1;
+    }
+
     const tap = Gesture.Tap()
       .runOnJS(true)
       .maxDistance(TAP_DISTANCE)
       .maxDuration(MAX_TAP_DURATION_MS)
-      .onTouchesDown(event => {
-        touchCountRef.current = event.numberOfTouches;
+      .onBegin(() => {
+        isMultiTouchRef.current = false;
       })
+      .onTouchesDown(detectMultiTouch)
+      .onTouchesUp(detectMultiTouch)
       .onEnd((event, isSuccessful) => {
-        if (isSuccessful && touchCountRef.current === 1) {
+        if (isSuccessful && !isMultiTouchRef.current) {
           handleTap(event);
         }
       });
