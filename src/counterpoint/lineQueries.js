@@ -1,5 +1,7 @@
+import { getPitches } from '../music/line';
 import { buildGraph, getColumnPitches, getPathDyads } from './buildGraph';
 import { createOptionFromDyads } from './createOption';
+import { listHintSlots } from './listHintSlots';
 import { createMelodyContext } from './melodyContext';
 import { findMelodyFault } from './melodyFault';
 import { createResolvedQuery } from './query';
@@ -11,23 +13,48 @@ const KEPT_NOTE_SCORE = 4;
 const NO_CORRECTION = { option: null, changedSlotIndexes: [] };
 
 /**
- * The query for the pitches of slot `slotIndex`, ascending, through which a valid line passes
- * that has the non-null `fixedPitches` in the other slots.
+ * The query for the `{ index, pitch }` choices in one slot from which `pitches` can be completed.
+ * Without `slotIndex`, it takes the first slot that needs a hint and has a choice. The result is
+ * empty if no change to one note is enough.
  * @returns {import('./query').Query}
  */
-export function createViablePitchesQuery(project, fixedPitches, slotIndex) {
+export function createHintQuery(project, pitches, slotIndex) {
   const context = createMelodyContext(project);
-  const columnIndex = context.soundingIndexes.indexOf(slotIndex);
-  if (findMelodyFault(context) || columnIndex === -1) {
+  const { soundingIndexes } = context;
+  const slotIndexes =
+    slotIndex === undefined ? listHintSlots(project, pitches) : [slotIndex];
+  const columnIndexes = slotIndexes.map(index =>
+    soundingIndexes.indexOf(index),
+  );
+  if (findMelodyFault(context) || columnIndexes.includes(-1)) {
     return createResolvedQuery([]);
   }
   const request = {
     type: 'viablePitches',
     graph: buildGraph(project, context).graph,
-    fixedPitches: getColumnPitches(context, fixedPitches),
-    columnIndex,
+    fixedPitches: getColumnPitches(context, pitches),
+    columnIndexes,
   };
-  return { request, getResult: viablePitches => viablePitches };
+  const getResult = choices =>
+    choices.map(({ columnIndex, pitch }) => ({
+      index: soundingIndexes[columnIndex],
+      pitch,
+    }));
+  return { request, getResult };
+}
+
+/**
+ * The query for the pitches of slot `slotIndex`, ascending, through which a valid line passes
+ * that has the non-null `fixedPitches` in the other slots.
+ * @returns {import('./query').Query}
+ */
+export function createViablePitchesQuery(project, fixedPitches, slotIndex) {
+  const { request, getResult } = createHintQuery(
+    project,
+    fixedPitches,
+    slotIndex,
+  );
+  return { request, getResult: response => getPitches(getResult(response)) };
 }
 
 /**

@@ -1,6 +1,7 @@
 import {
   createCompletionQuery,
   createCorrectionQuery,
+  createHintQuery,
   createViablePitchesQuery,
 } from '../counterpoint/lineQueries';
 import { createSolveQuery } from '../counterpoint/solveCounterpoint';
@@ -11,6 +12,7 @@ import { createSolveQuery } from '../counterpoint/solveCounterpoint';
  * @typedef {object} Solver
  * @property {(project) => Promise<import('../counterpoint/solveCounterpoint').SolveResult | null>} solve
  * @property {(project, fixedPitches, slotIndex) => Promise<number[] | null>} findViablePitches
+ * @property {(project, pitches, slotIndex?) => Promise<{ index, pitch }[] | null>} findHint
  * @property {(project, pitches) => Promise<boolean | null>} canCompleteLine
  * @property {(project, pitches) => Promise<{ option, changedSlotIndexes } | null>} correctLine
  */
@@ -67,6 +69,7 @@ export function createSolver(runSearchOnWorker) {
   return {
     solve: createMethod(createSolveQuery),
     findViablePitches: createMethod(createViablePitchesQuery),
+    findHint: createMethod(createHintQuery),
     canCompleteLine: createMethod(createCompletionQuery),
     correctLine: createMethod(createCorrectionQuery),
   };

@@ -58,6 +58,42 @@ describe('findViablePitches', () => {
   });
 });
 
+describe('findHint', () => {
+  test('offers only pitches that an enumerated line has', async () => {
+    await fc.assert(
+      fc.asyncProperty(exerciseArbitrary, async ({ project, pitches }) => {
+        const lines = enumerateLines(project);
+        for (const { index, pitch } of await solver.findHint(
+          project,
+          pitches,
+        )) {
+          expect(filterLines(lines, pitches.with(index, pitch))).not.toEqual(
+            [],
+          );
+        }
+      }),
+    );
+  });
+
+  test('names the slot of a wrong note that follows a rest', async () => {
+    const hint = await solver.findHint(
+      buildProject('D4 - E4 D4'),
+      parsePitches('A4 - A4 D5'),
+    );
+
+    expect(hint).toEqual([{ index: 2, pitch: 73 }]);
+  });
+
+  test('is empty when two separate notes are wrong', async () => {
+    expect(
+      await solver.findHint(
+        buildProject('D4 F4 E4 D4'),
+        parsePitches('E4 - A4 -'),
+      ),
+    ).toEqual([]);
+  });
+});
+
 describe('canCompleteLine', () => {
   test('equals exhaustive enumeration', async () => {
     await fc.assert(

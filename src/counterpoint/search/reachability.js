@@ -63,13 +63,21 @@ export function hasPath(lattice, fixedPitches) {
   return findStopIndexes(lattice, fixedPitches, [0])[0] === fixedPitches.length;
 }
 
-/** The pitches of one column that a valid path has, given the other columns' `fixedPitches`. */
-export function findViablePitches(lattice, fixedPitches, columnIndex) {
+/**
+ * The pitches that a valid path has in one column, given the other columns' `fixedPitches`. The
+ * column is the first of `columnIndexes` that has any.
+ * @returns {{ columnIndex: number, pitch: number }[]}
+ */
+export function findViablePitches(lattice, fixedPitches, columnIndexes) {
+  const isViable = (index, pitch) =>
+    hasPath(lattice, replacePitch(fixedPitches, index, pitch));
+  const columnIndex = columnIndexes.find(index => isViable(index, null));
+  if (columnIndex === undefined) {
+    return [];
+  }
   return lattice.entryEdges[columnIndex]
-    .map(edge => edge.target.pitch)
-    .filter(pitch =>
-      hasPath(lattice, replacePitch(fixedPitches, columnIndex, pitch)),
-    );
+    .map(edge => ({ columnIndex, pitch: edge.target.pitch }))
+    .filter(({ pitch }) => isViable(columnIndex, pitch));
 }
 
 /** The shortest run of columns that no path crosses, the earliest among equals; `[]` if none. */

@@ -67,17 +67,17 @@ function searchBestPaths(lattice, request, getTime) {
  * @param {(number | null)[]} request.fixedPitches The required pitch of each column, or `null`.
  * @param {number} [request.maxPathCount] For `bestPaths`.
  * @param {number} [request.budgetMs] For `bestPaths`.
- * @param {number} [request.columnIndex] For `viablePitches`.
+ * @param {number[]} [request.columnIndexes] For `viablePitches`.
  * @param {() => number} [getTime] The clock of `budgetMs`.
  */
 export function runSearch(request, getTime = Date.now) {
-  const { type, graph, fixedPitches, columnIndex } = request;
+  const { type, graph, fixedPitches, columnIndexes } = request;
   const lattice = buildLattice(graph);
   switch (type) {
     case 'bestPaths':
       return searchBestPaths(lattice, request, getTime);
     case 'viablePitches':
-      return findViablePitches(lattice, fixedPitches, columnIndex);
+      return findViablePitches(lattice, fixedPitches, columnIndexes);
     case 'hasPath':
       return hasPath(lattice, fixedPitches);
     default:

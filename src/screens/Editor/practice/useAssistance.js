@@ -7,7 +7,6 @@ import {
 import { useAsyncQuery } from '../../../hooks/useAsyncQuery';
 import { spellLine } from '../../../music/ficta';
 import { getPitches } from '../../../music/line';
-import { findHint } from '../../../services/findHint';
 import { useAnnouncement } from '../state/useAnnouncement';
 
 async function findCorrection(solver, project, pitches) {
@@ -31,12 +30,9 @@ export function useAssistance({ editor, pitches, lineKey }) {
   }
 
   const assistanceKey = request && JSON.stringify(request);
-  const query = useAsyncQuery(assistanceKey, signal =>
+  const query = useAsyncQuery(assistanceKey, () =>
     request.type === 'hint'
-      ? findHint(solver, project, pitches, {
-          slotIndex: request.slotIndex,
-          signal,
-        })
+      ? solver.findHint(project, pitches, request.slotIndex)
       : findCorrection(solver, project, pitches),
   );
   const suggestions = useMemo(() => {
