@@ -11,6 +11,11 @@ export function getPitches(slotsOrNotes) {
   return slotsOrNotes.map(item => item?.pitch ?? null);
 }
 
+/** The scale steps of `notes`, without the rests. */
+export function getSteps(notes) {
+  return notes.filter(Boolean).map(note => note.step);
+}
+
 /** The `{ index, pitch }` slots in which a project stores a line. */
 export function createSlots(pitches) {
   return pitches.map((pitch, index) => ({ index, pitch }));

@@ -1,3 +1,5 @@
+import { getSteps } from '../music/line';
+
 /** A staff position counts steps up from the bottom line, which is 0. */
 export const TOP_LINE_POSITION = 8;
 export const MIDDLE_LINE_POSITION = 4;
@@ -45,7 +47,7 @@ export const CLEFS = {
 
 /** The `{ lowestStep, highestStep }` of the sounding notes, or `null` if there are none. */
 export function getStepRange(notes) {
-  const steps = notes.filter(Boolean).map(note => note.step);
+  const steps = getSteps(notes);
   return steps.length === 0
     ? null
     : { lowestStep: Math.min(...steps), highestStep: Math.max(...steps) };

@@ -5,7 +5,7 @@ import {
   MIN_NOTE_COUNT,
   isPitchInRange,
 } from '../../music/limits';
-import { createSlots } from '../../music/line';
+import { createSlots, getPitches } from '../../music/line';
 import { isValidEnding } from '../melodyFault';
 
 /**
@@ -19,7 +19,7 @@ const ALIGNED_FIELDS = ['pinnedPitches', 'practicePitches'];
 
 /** @returns {Draft} */
 export function createDraft(project) {
-  const pitches = project.melody.map(slot => slot.pitch);
+  const pitches = getPitches(project.melody);
   return spellLine(project, pitches).map((note, sourceIndex) => ({
     step: note?.step ?? null,
     sourceIndex,

@@ -9,7 +9,7 @@ import { PARTS } from './exportScore';
 const VELOCITY = 0.63;
 
 /** The writer stores one byte for each character, so text is passed as its UTF-8 bytes. */
-function encodeByteString(text) {
+function encodeTextAsByteString(text) {
   return String.fromCharCode(...new TextEncoder().encode(text));
 }
 
@@ -50,11 +50,11 @@ function insertKeySignature(bytes, key) {
 export function encodeMidi(project, score) {
   const midi = new Midi();
   const { header } = midi;
-  header.name = encodeByteString(project.title);
+  header.name = encodeTextAsByteString(project.title);
   header.timeSignatures.push({ ticks: 0, timeSignature: [BEATS_PER_BAR, 4] });
   header.setTempo(project.tempoBpm);
   // A key signature event is only major or minor, so a text event names the mode.
-  const keyName = encodeByteString(formatKeyName(score.key));
+  const keyName = encodeTextAsByteString(formatKeyName(score.key));
   header.meta.push({ type: 'text', ticks: 0, text: keyName });
   addVoiceTrack(midi, score, 'melody');
   addVoiceTrack(midi, score, 'counter');

@@ -64,10 +64,7 @@ export function NoteField({ entry, label, placeholder }) {
         onBlur={() => setIsTyping(false)}
         style={[styles.textBox, styles.input, isCollapsed && styles.invisible]}
       />
-      <View
-        aria-hidden
-        style={[styles.textBox, styles.copy, isCollapsed && styles.opaqueCopy]}
-      >
+      <View aria-hidden style={[styles.textBox, styles.copy]}>
         {isCollapsed ? (
           <ThemedText variant="label" numberOfLines={1}>
             {text}
@@ -135,7 +132,6 @@ function buildStyles(palette) {
       textAlignVertical: 'top',
     },
     copy: { pointerEvents: 'none' },
-    opaqueCopy: { backgroundColor: palette.control },
     icon: { left: 11, position: 'absolute', top: 12 },
     invisible: { color: palette.invisibleText },
     invalidToken: {

@@ -1,4 +1,5 @@
 import { createKey, getMiddleFinal } from '../../../music/key';
+import { getSteps } from '../../../music/line';
 import { clamp } from '../../../music/math';
 import { getRowTop, getStepRange } from './gridGeometry';
 
@@ -7,10 +8,6 @@ const COUNTER_ROOM_STEP_COUNT = 5;
 
 /** Steps from the final that a typical melody covers. */
 const DEFAULT_STEP_OFFSETS = [-1, 4];
-
-function getSteps(notes) {
-  return notes.filter(Boolean).map(note => note.step);
-}
 
 /**
  * The rows that the grid should show: `fullRange` holds both voices, and `priorityRange` the notes

@@ -3,6 +3,7 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { createKey } from '../../../music/key';
+import { getSteps } from '../../../music/line';
 import {
   getRowHeight,
   getRowRange,
@@ -65,7 +66,7 @@ export function useGridRows({
   viewportHeight,
   isScrollLocked,
 }) {
-  const steps = notes.filter(Boolean).map(note => note.step);
+  const steps = getSteps(notes);
   const { lowStep, highStep } = useRowRange(
     createKey(projectFields),
     steps,
